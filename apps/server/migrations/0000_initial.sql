@@ -1,0 +1,188 @@
+CREATE TABLE "analyses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"change_sequence" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "citations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"change_sequence" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bookmarks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"change_sequence" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"access_token_hash" text NOT NULL,
+	"access_token_expires_at" timestamp with time zone NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"previous_refresh_token_hash" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"last_seen_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "devices_accessTokenHash_unique" UNIQUE("access_token_hash"),
+	CONSTRAINT "devices_refreshTokenHash_unique" UNIQUE("refresh_token_hash"),
+	CONSTRAINT "devices_previousRefreshTokenHash_unique" UNIQUE("previous_refresh_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"change_sequence" bigint NOT NULL,
+	"title" text NOT NULL,
+	"tag" text,
+	"language" text NOT NULL,
+	"speaker_count" integer,
+	"media_type" text NOT NULL,
+	"source" text NOT NULL,
+	"duration_sec" integer DEFAULT 0 NOT NULL,
+	"size_bytes" bigint DEFAULT 0 NOT NULL,
+	"part_size_bytes" integer DEFAULT 0 NOT NULL,
+	"expected_sha256" text,
+	"storage_key" text,
+	"sha256" text,
+	"playback_size_bytes" integer,
+	"status" text NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"is_waiting_for_minutes" boolean DEFAULT false NOT NULL,
+	"failure_code" text,
+	"transcript_id" uuid,
+	"live_draft" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "upload_parts" (
+	"file_id" uuid NOT NULL,
+	"part_number" integer NOT NULL,
+	"received_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "upload_parts_file_id_part_number_pk" PRIMARY KEY("file_id","part_number")
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"email_verified_at" timestamp with time zone,
+	"password_hash" text,
+	"display_name" text NOT NULL,
+	"org_id" uuid,
+	"plan" text DEFAULT 'free' NOT NULL,
+	"vocabulary" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"change_sequence" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "profiles_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "review_orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"change_sequence" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "mutations" (
+	"id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	CONSTRAINT "mutations_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "tombstones" (
+	"id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"change_sequence" bigint NOT NULL,
+	"entity" text NOT NULL,
+	CONSTRAINT "tombstones_owner_id_id_entity_pk" PRIMARY KEY("owner_id","id","entity")
+);
+--> statement-breakpoint
+CREATE TABLE "templates" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"change_sequence" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "segments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"change_sequence" bigint NOT NULL,
+	"file_id" uuid NOT NULL,
+	"transcript_id" uuid NOT NULL,
+	"index" integer NOT NULL,
+	"speaker" text NOT NULL,
+	"start_ms" integer NOT NULL,
+	"end_ms" integer NOT NULL,
+	"text" text NOT NULL,
+	"original_text" text,
+	"words" jsonb NOT NULL,
+	"low_confidence_word_idx" jsonb NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"conflicts" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "transcripts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"change_sequence" bigint NOT NULL,
+	"file_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"engine" text NOT NULL,
+	"provider_job_id" text NOT NULL,
+	"confidence" real NOT NULL,
+	"version" integer NOT NULL,
+	"segment_count" integer NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "analysis_charges" (
+	"owner_id" uuid NOT NULL,
+	"analysis_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	CONSTRAINT "analysis_charges_owner_id_analysis_id_pk" PRIMARY KEY("owner_id","analysis_id")
+);
+--> statement-breakpoint
+CREATE TABLE "minute_charges" (
+	"owner_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"minutes" integer NOT NULL,
+	CONSTRAINT "minute_charges_owner_id_file_id_month_pk" PRIMARY KEY("owner_id","file_id","month")
+);
+--> statement-breakpoint
+ALTER TABLE "analyses" ADD CONSTRAINT "analyses_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "citations" ADD CONSTRAINT "citations_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "upload_parts" ADD CONSTRAINT "upload_parts_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_orders" ADD CONSTRAINT "review_orders_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mutations" ADD CONSTRAINT "mutations_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "templates" ADD CONSTRAINT "templates_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "segments" ADD CONSTRAINT "segments_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "segments" ADD CONSTRAINT "segments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "segments" ADD CONSTRAINT "segments_transcript_id_transcripts_id_fk" FOREIGN KEY ("transcript_id") REFERENCES "public"."transcripts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transcripts" ADD CONSTRAINT "transcripts_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transcripts" ADD CONSTRAINT "transcripts_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "analysis_charges" ADD CONSTRAINT "analysis_charges_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "minute_charges" ADD CONSTRAINT "minute_charges_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "analyses_owner_id_change_sequence_id_index" ON "analyses" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "citations_owner_id_change_sequence_id_index" ON "citations" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "bookmarks_owner_id_change_sequence_id_index" ON "bookmarks" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "devices_owner_id_index" ON "devices" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "files_owner_id_change_sequence_id_index" ON "files" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "review_orders_owner_id_change_sequence_id_index" ON "review_orders" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "tombstones_owner_id_change_sequence_id_index" ON "tombstones" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "templates_owner_id_change_sequence_id_index" ON "templates" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "segments_owner_id_change_sequence_id_index" ON "segments" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "segments_transcript_id_index_index" ON "segments" USING btree ("transcript_id","index");--> statement-breakpoint
+CREATE INDEX "segments_file_id_index" ON "segments" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "transcripts_owner_id_change_sequence_id_index" ON "transcripts" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "transcripts_file_id_index" ON "transcripts" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "analysis_charges_owner_id_month_index" ON "analysis_charges" USING btree ("owner_id","month");--> statement-breakpoint
+CREATE INDEX "minute_charges_owner_id_month_index" ON "minute_charges" USING btree ("owner_id","month");

@@ -1,0 +1,8 @@
+// SCAFFOLD
+import type { MailSettings } from './settings';
+
+export type Mailer = object;
+
+export function createMailer(settings: MailSettings): Mailer {
+  return {};
+}

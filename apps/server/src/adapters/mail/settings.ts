@@ -1,0 +1,5 @@
+// SCAFFOLD
+import { z } from 'zod';
+
+export const mailSettingsSchema = z.object({});
+export type MailSettings = object;

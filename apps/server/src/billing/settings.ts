@@ -1,0 +1,5 @@
+// SCAFFOLD
+import { z } from 'zod';
+
+export const billingSettingsSchema = z.object({});
+export type BillingSettings = object;

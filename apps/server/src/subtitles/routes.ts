@@ -1,0 +1,5 @@
+// SCAFFOLD
+import type { Dependencies } from '../dependencies';
+import type { App } from '../http/openApi';
+
+export function registerSubtitleRoutes(app: App, dependencies: Dependencies): void {}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { IdentityVerifier } from '../../../apps/server/src/adapters/identity/identityVerifier';
+
+export function createAcceptingIdentityVerifier(): IdentityVerifier {
+  return {};
+}
