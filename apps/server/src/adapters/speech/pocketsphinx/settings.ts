@@ -1,0 +1,5 @@
+// SCAFFOLD
+import { z } from 'zod';
+
+export const pocketSphinxSettingsSchema = z.object({});
+export type PocketSphinxSettings = object;

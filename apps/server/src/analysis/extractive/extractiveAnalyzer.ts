@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { TranscriptAnalyzer } from '../../adapters/analyzer/transcriptAnalyzer';
+
+export function createExtractiveAnalyzer(): TranscriptAnalyzer {
+  return {} as TranscriptAnalyzer;
+}
