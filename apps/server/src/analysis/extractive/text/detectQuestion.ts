@@ -1,0 +1,24 @@
+const LEAD_IN = '(?:(?:and|so|but|now|well|okay|ok|all right|alright|then|um|uh|please|just) )*';
+const QUESTION_WORD = '(?:who|whom|whose|what|which|when|where|why|how)';
+const AUXILIARY = "(?:do|does|did|is|'s|are|was|were|have|has|had|can|could|will|would|should)";
+const SUBJECT = '(?:i|you|he|she|it|we|they|there|that|this|the|your|any\\w*|mr|mrs|ms)';
+
+const REQUEST_PATTERN = new RegExp(
+  `^${LEAD_IN}(?:tell (?:me|us)|(?:walk|talk|take) (?:me|us) through|describe|explain|state your)\\b`
+);
+
+const WORD_ORDER_PATTERNS = [
+  new RegExp(`^${LEAD_IN}(?:\\w+ )?${QUESTION_WORD} (?!(?:i|you|he|she|it|we|they|the|a)\\b)`),
+  new RegExp(`^${LEAD_IN}${AUXILIARY} (?:not )?${SUBJECT}\\b`),
+  new RegExp(`\\b(?:when|where|why|how) ${AUXILIARY} ${SUBJECT}\\b`),
+  /\b(?:do|did|are|were|have|can|could|would) you\b/,
+];
+
+/**
+ * Detects a question, or a request such as "Tell me what happened". In a sentence without final
+ * punctuation, only the word order of `normalText` marks a question.
+ */
+export function detectQuestion(text: string, normalText: string): boolean {
+  if (/\?[!"'”’)]*$/.test(text) || REQUEST_PATTERN.test(normalText)) return true;
+  return !/[.!,;]/.test(text) && WORD_ORDER_PATTERNS.some(pattern => pattern.test(normalText));
+}

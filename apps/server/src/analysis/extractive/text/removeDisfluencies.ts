@@ -1,0 +1,24 @@
+import { upperFirst } from 'es-toolkit';
+
+// "Uh-huh" and "uh-uh" mean yes and no, and "ER" and "UM" are names, so none of them matches.
+const FILLER_PATTERN =
+  /(?:, )?(?<![\p{L}\p{N}'’-])(?:[Uu][mh]+|[Ee]rm?|[Hh]m+)(?![\p{L}\p{N}'’-]),?/gu;
+// Only words that grammar never doubles: "had had", "that that" and "twenty twenty" are meant.
+const STUTTER_PATTERN =
+  /\b(i|we|they|he|she|the|an|and|but|if|of|my|our|(?:i|it|we|that)['’]\w+)(?: \1(?![\w'’-]))+/gi;
+const LEAD_IN_PATTERN = /^(?:(?:well|so|oh|anyway|you know|i mean), )+/i;
+
+/** Returns `text` on one line, without fillers and stutters. */
+export function removeDisfluencies(text: string): string {
+  const fluentText = normalizeSpacing(normalizeSpacing(text).replace(FILLER_PATTERN, ' '))
+    .replace(STUTTER_PATTERN, '$1')
+    .replace(LEAD_IN_PATTERN, '');
+  return upperFirst(fluentText);
+}
+
+function normalizeSpacing(text: string): string {
+  return text
+    .replace(/\s+/g, ' ')
+    .replace(/ (?=[,.?!;:](?: |$))/g, '')
+    .trim();
+}

@@ -1,0 +1,97 @@
+import { memoize, once } from 'es-toolkit';
+import englishModel from 'wink-eng-lite-web-model';
+import createWinkNlp, { type ItsFunction, type PartOfSpeech, type WinkMethods } from 'wink-nlp';
+
+export interface Token {
+  /** As written. A contraction is two tokens: `did` and `n't`. */
+  text: string;
+  /** Lower case, with contractions expanded: `not` for `n't`. */
+  normal: string;
+  /** The dictionary form: `pay` for `paid`. */
+  lemma: string;
+  /** The Porter stem of the lemma: `instal` for both `installed` and `installation`. */
+  stem: string;
+  partOfSpeech: PartOfSpeech;
+  isStopWord: boolean;
+  /** The index of the token's first character in the tokenized text. */
+  offset: number;
+}
+
+interface Tokenizer {
+  nlp: WinkMethods;
+  stemWord: (word: string) => string;
+}
+
+// The model's `metaCER` loader JSON-encodes its own previous result. That string doubles with every
+// instance, and throws after about twenty, unless the loader runs only once.
+const model = { ...englishModel, metaCER: once(englishModel.metaCER as () => unknown) };
+
+let tokenizer: Tokenizer | undefined;
+
+function loadTokenizer(): Tokenizer {
+  tokenizer ??= {
+    nlp: createWinkNlp(model, ['sbd', 'pos']),
+    stemWord: memoize(englishModel.addons.stem as (word: string) => string),
+  };
+  return tokenizer;
+}
+
+/**
+ * wink-nlp adds each unseen word to its lexicon, which affects how it reads later text. Unloading it
+ * after an analysis bounds its memory and makes the next analysis independent of this one.
+ */
+export function unloadTokenizer(): void {
+  tokenizer = undefined;
+}
+
+export function getStem(word: string): string {
+  // The stemmer uses the digit 3 as an internal marker, and so corrupts numbers.
+  return /\d/.test(word) ? word : loadTokenizer().stemWord(word);
+}
+
+/** Returns the tokens of each sentence of `text`, without whitespace tokens. */
+export function tokenizeSentences(text: string): Token[][] {
+  const { its, readDoc } = loadTokenizer().nlp;
+  const document = readDoc(text);
+  const normals = document.tokens().out(its.normal);
+  const lemmas = document.tokens().out(its.lemma as ItsFunction<string>);
+  const partsOfSpeech = document.tokens().out(its.pos) as PartOfSpeech[];
+  const stopWordFlags = document.tokens().out(its.stopWordFlag);
+
+  let searchOffset = 0;
+  const tokens = document
+    .tokens()
+    .out()
+    .map((tokenText, index): Token => {
+      const offset = Math.max(text.indexOf(tokenText, searchOffset), searchOffset);
+      searchOffset = offset + tokenText.length;
+      const lemma = (lemmas[index] ?? tokenText).toLowerCase();
+      return {
+        text: tokenText,
+        normal: normals[index] ?? lemma,
+        lemma,
+        stem: getStem(lemma),
+        partOfSpeech: partsOfSpeech[index] ?? 'X',
+        isStopWord: stopWordFlags[index] === true,
+        offset,
+      };
+    });
+
+  const spans = document.sentences().out(its.span) as [number, number][];
+  return spans
+    .map(([firstIndex, lastIndex]) => tokens.slice(firstIndex, lastIndex + 1))
+    .map(sentenceTokens => sentenceTokens.filter(token => token.text.trim() !== ''))
+    .filter(sentenceTokens => sentenceTokens.length > 0);
+}
+
+export function isWord(token: Token): boolean {
+  return /[\p{L}\p{N}]/u.test(token.text);
+}
+
+/** Returns the words in normal form, for matching phrases: `i did not sign` for `I didn't sign.` */
+export function joinNormalWords(tokens: Token[]): string {
+  return tokens
+    .filter(isWord)
+    .map(token => token.normal)
+    .join(' ');
+}
