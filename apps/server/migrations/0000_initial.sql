@@ -16,6 +16,27 @@ CREATE TABLE "bookmarks" (
 	"change_sequence" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"owner_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "email_codes_owner_id_purpose_pk" PRIMARY KEY("owner_id","purpose")
+);
+--> statement-breakpoint
+CREATE TABLE "identities" (
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "devices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -66,6 +87,29 @@ CREATE TABLE "upload_parts" (
 	CONSTRAINT "upload_parts_file_id_part_number_pk" PRIMARY KEY("file_id","part_number")
 );
 --> statement-breakpoint
+CREATE TABLE "audit_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"occurred_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"device_id" uuid,
+	"action" text NOT NULL,
+	"operation" text NOT NULL,
+	"resource_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "organizations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"domain" text NOT NULL,
+	"issuer" text NOT NULL,
+	"client_id" text NOT NULL,
+	"compliance_standards" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"retention_days" integer,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "organizations_domain_unique" UNIQUE("domain")
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text,
@@ -77,8 +121,13 @@ CREATE TABLE "profiles" (
 	"vocabulary" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"change_sequence" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
-	"deleted_at" timestamp with time zone,
-	CONSTRAINT "profiles_email_unique" UNIQUE("email")
+	"deleted_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "expired_files" (
+	"file_id" uuid NOT NULL,
+	"expired_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "expired_files_file_id_pk" PRIMARY KEY("file_id")
 );
 --> statement-breakpoint
 CREATE TABLE "review_orders" (
@@ -157,9 +206,14 @@ CREATE TABLE "minute_charges" (
 ALTER TABLE "analyses" ADD CONSTRAINT "analyses_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "citations" ADD CONSTRAINT "citations_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "email_codes" ADD CONSTRAINT "email_codes_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upload_parts" ADD CONSTRAINT "upload_parts_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expired_files" ADD CONSTRAINT "expired_files_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_orders" ADD CONSTRAINT "review_orders_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutations" ADD CONSTRAINT "mutations_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -174,8 +228,11 @@ ALTER TABLE "minute_charges" ADD CONSTRAINT "minute_charges_owner_id_profiles_id
 CREATE INDEX "analyses_owner_id_change_sequence_id_index" ON "analyses" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
 CREATE INDEX "citations_owner_id_change_sequence_id_index" ON "citations" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
 CREATE INDEX "bookmarks_owner_id_change_sequence_id_index" ON "bookmarks" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "identities_owner_id_index" ON "identities" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "devices_owner_id_index" ON "devices" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "files_owner_id_change_sequence_id_index" ON "files" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "audit_events_org_id_id_index" ON "audit_events" USING btree ("org_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "profiles_email_index" ON "profiles" USING btree ("email",("email_verified_at" is null));--> statement-breakpoint
 CREATE INDEX "review_orders_owner_id_change_sequence_id_index" ON "review_orders" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
 CREATE INDEX "tombstones_owner_id_change_sequence_id_index" ON "tombstones" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
 CREATE INDEX "templates_owner_id_change_sequence_id_index" ON "templates" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
