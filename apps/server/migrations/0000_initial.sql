@@ -156,6 +156,28 @@ CREATE TABLE "templates" (
 	"change_sequence" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "transcription_chunks" (
+	"run_id" uuid NOT NULL,
+	"index" integer NOT NULL,
+	"group_index" integer NOT NULL,
+	"spans" jsonb NOT NULL,
+	"channel_turns" jsonb NOT NULL,
+	"offset_bytes" bigint NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"words" jsonb,
+	"voice_features" "bytea",
+	CONSTRAINT "transcription_chunks_run_id_index_pk" PRIMARY KEY("run_id","index")
+);
+--> statement-breakpoint
+CREATE TABLE "transcription_runs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"file_id" uuid NOT NULL,
+	"language" text NOT NULL,
+	"speaker_count" integer,
+	"is_repeat" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "transcription_runs_fileId_unique" UNIQUE("file_id")
+);
+--> statement-breakpoint
 CREATE TABLE "segments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -218,6 +240,8 @@ ALTER TABLE "review_orders" ADD CONSTRAINT "review_orders_owner_id_profiles_id_f
 ALTER TABLE "mutations" ADD CONSTRAINT "mutations_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transcription_chunks" ADD CONSTRAINT "transcription_chunks_run_id_transcription_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."transcription_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transcription_runs" ADD CONSTRAINT "transcription_runs_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "segments" ADD CONSTRAINT "segments_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "segments" ADD CONSTRAINT "segments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "segments" ADD CONSTRAINT "segments_transcript_id_transcripts_id_fk" FOREIGN KEY ("transcript_id") REFERENCES "public"."transcripts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
