@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { idSchema } from './common';
+
 export const MAX_SPEAKER_COUNT = 12;
 
 /** A BCP-47 language tag. */
@@ -27,3 +29,11 @@ export type FailureCode = z.infer<typeof failureCodeSchema>;
 /** The response of `GET /speech-engine`. `languages` holds primary language subtags. */
 export const speechEngineSchema = z.object({ engine: z.string(), languages: z.array(z.string()) });
 export type SpeechEngine = z.infer<typeof speechEngineSchema>;
+
+/** Transcribe again. An absent field keeps the file's value; a null `speakerCount` is estimated. */
+export const transcribeRequestSchema = z.object({
+  mutationId: idSchema,
+  language: languageSchema.optional(),
+  speakerCount: speakerCountSchema.nullish(),
+});
+export type TranscribeRequest = z.infer<typeof transcribeRequestSchema>;

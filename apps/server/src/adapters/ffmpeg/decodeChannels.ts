@@ -1,0 +1,49 @@
+import { join } from 'node:path';
+
+import { range } from 'es-toolkit';
+
+import { SAMPLE_RATE_HZ } from '../speech/speechRecognizer';
+import { MediaError } from './mediaError';
+import { type AudioTrack, DURATION_LIMIT_ARGUMENTS, type ProbedMedia } from './probeMedia';
+import { FfmpegInputError, runFfmpeg } from './runFfmpeg';
+
+function buildChannelArguments(track: AudioTrack, channelIndex: number): string[] {
+  const filters = [
+    `pan=mono|c0=c${channelIndex}`,
+    `aresample=${SAMPLE_RATE_HZ}`,
+    // Fills gaps in the timestamps with silence. Its `first_pts=0` could replace `adelay`, but that
+    // pads from 0 again whenever the sample rate changes in the middle of a file.
+    'aresample=async=1',
+    `adelay=${track.delayMs}`,
+  ];
+  return ['-map', `0:${track.streamIndex}`, '-af', filters.join(), ...DURATION_LIMIT_ARGUMENTS];
+}
+
+/**
+ * Decodes each channel of each track to its own file of 16 kHz signed 16-bit PCM, and returns the
+ * paths. Every file starts at time 0 of the recording.
+ */
+export async function decodeChannels(
+  media: ProbedMedia,
+  outputDirectory: string,
+  signal: AbortSignal
+): Promise<string[]> {
+  const outputs = media.audioTracks.flatMap(track =>
+    range(track.channelCount).map(channelIndex => ({
+      channelArguments: buildChannelArguments(track, channelIndex),
+      path: join(outputDirectory, `channel-${track.streamIndex}-${channelIndex}.pcm`),
+    }))
+  );
+  const outputArguments = outputs.flatMap(output => [
+    ...output.channelArguments,
+    '-f',
+    's16le',
+    output.path,
+  ]);
+  try {
+    await runFfmpeg({ inputPath: media.path, outputArguments, signal });
+  } catch (error) {
+    throw error instanceof FfmpegInputError ? new MediaError('unsupported_media') : error;
+  }
+  return outputs.map(output => output.path);
+}
