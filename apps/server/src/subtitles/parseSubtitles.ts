@@ -1,0 +1,26 @@
+import type { Subtitles } from '@quotepin/contracts';
+import { sortBy } from 'es-toolkit';
+
+import { ApiError } from '../http/apiError';
+import type { NewSegment } from '../transcripts/replaceTranscript';
+import { assignCueSpeakers } from './assignCueSpeakers';
+import { joinCues, type Utterance } from './joinCues';
+import { parseCues } from './parseCues';
+
+function createSegment({ speaker, words }: Utterance): NewSegment {
+  return {
+    speaker,
+    startMs: Math.min(...words.map(word => word.startMs)),
+    endMs: Math.max(...words.map(word => word.endMs)),
+    text: words.map(word => word.text).join(' '),
+    words,
+    lowConfidenceWordIdx: [],
+  };
+}
+
+/** Returns segments sorted by `startMs`, or throws `invalid_subtitles` with the cause. */
+export function parseSubtitles({ format, content }: Subtitles): NewSegment[] {
+  const cues = assignCueSpeakers(parseCues(content), format);
+  if (cues.length === 0) throw new ApiError('invalid_subtitles', 'Every cue is empty');
+  return sortBy(joinCues(cues).map(createSegment), ['startMs']);
+}
