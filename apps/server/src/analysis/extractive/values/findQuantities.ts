@@ -1,0 +1,47 @@
+import type { TextRange } from '@quotepin/core';
+
+import { getMatchRange } from './mappedText';
+import { TIME_UNIT } from './patterns';
+import { parseUnit, UNIT_NAME } from './units';
+import type { Hedge, Quantity } from './value';
+
+type QuantityMatch = Quantity & TextRange & { hedge?: Hedge };
+
+const NUMBER = '\\d+(?:\\.\\d+)?';
+/** In `from 5 to 40`, the numbers are too far apart to be one estimate. */
+const MAX_RANGE_RATIO = 2;
+
+const QUANTITY_PATTERN = new RegExp(
+  `(?<![\\w.:/-])(?:(?<!from [$£€]?)[$£€]?(?<rangeStart>${NUMBER})(?:-|,? or | to |, maybe |(?<=between \\S+) and ))?` +
+    `(?<symbol>[$£€])?(?<number>${NUMBER}|an?(?= (?:full |whole )?(?:hour|day|week|fortnight|month|year|decade)\\b))` +
+    `(?:[ -]?(?:(?:full|whole|solid|straight|more|business|working|calendar) )?(?<unitName>${UNIT_NAME}))?` +
+    `(?![\\w/]|[.:]\\d)(?:(?: times)? (?:an?|per|each|every) (?<ratePeriod>${TIME_UNIT})\\b)?`,
+  'g'
+);
+
+/** A number without a unit of measure is returned as a count whose `unit` is null. */
+export function findQuantities(text: string): QuantityMatch[] {
+  return [...text.matchAll(QUANTITY_PATTERN)].map(match => {
+    const { rangeStart, symbol, number = '', unitName, ratePeriod = null } = match.groups ?? {};
+    const unit = parseUnit(symbol ?? unitName ?? '');
+    const factor = unit?.factor ?? 1;
+    const digits = /\d/.test(number) ? number : '1';
+    const [minimum, maximum] = [Number(rangeStart), Number(digits)];
+    const isRange = minimum < maximum && maximum <= minimum * MAX_RANGE_RATIO;
+    return {
+      kind: unit?.kind ?? 'count',
+      magnitude: (isRange ? (minimum + maximum) / 2 : maximum) * factor,
+      unit: unit?.baseUnit ?? null,
+      ratePeriod,
+      precision: (isRange ? maximum - minimum : getLastDigitValue(digits)) * factor,
+      ...(rangeStart && { hedge: isRange ? 'approximate' : 'upper-bound' }),
+      ...getMatchRange(match),
+    };
+  });
+}
+
+function getLastDigitValue(digits: string): number {
+  const [whole = '', fraction] = digits.split('.');
+  const exponent = fraction ? -fraction.length : (/(?<=[1-9])0*$/.exec(whole)?.[0].length ?? 0);
+  return 10 ** exponent;
+}
