@@ -1,1 +1,4 @@
-export {}; // SCAFFOLD
+export * from './matchSearchQuery';
+export * from './parseSearchQuery';
+export * from './searchResults';
+export * from './tokenizeText';

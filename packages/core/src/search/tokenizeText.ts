@@ -1,0 +1,50 @@
+import type { TextRange } from '../wordRanges';
+import { normalizeWord } from './normalizeWord';
+
+/** A normalized word, with the range of the original text that it came from. */
+export interface SearchToken extends TextRange {
+  text: string;
+}
+
+/** Scripts that put no space between words, or none before a particle. */
+const UNSPACED_SCRIPTS = [
+  'Han',
+  'Hiragana',
+  'Katakana',
+  'Hangul',
+  'Thai',
+  'Lao',
+  'Khmer',
+  'Myanmar',
+];
+const KANA_LONG_VOWELS = '\u30FC\uFF70';
+const UNSPACED_CHARACTERS =
+  UNSPACED_SCRIPTS.map(script => `\\p{Script=${script}}`).join('') + KANA_LONG_VOWELS;
+
+/** Letters that belong to the previous one: decomposed Hangul, and half-width voicing marks. */
+const COMBINING_LETTERS = '\u1160-\u11FF\uFF9E\uFF9F';
+/** Apostrophes that Unicode classifies as letters. */
+const APOSTROPHE_LETTERS = '\u02BB\u02BC';
+/** The soft hyphen, and the zero-width non-joiner and joiner. */
+const INVISIBLE_JOINERS = '\u00AD\u200C\u200D';
+
+const WORD_CHARACTER = '[\\p{L}\\p{N}]';
+const SPACED_WORD = `(?:(?![${UNSPACED_CHARACTERS}${APOSTROPHE_LETTERS}])${WORD_CHARACTER}[\\p{M}${INVISIBLE_JOINERS}]*)+`;
+const UNSPACED_CHARACTER = `(?=${WORD_CHARACTER})[${UNSPACED_CHARACTERS}][\\p{M}${COMBINING_LETTERS}]*`;
+const TOKEN_PATTERN = new RegExp(`${SPACED_WORD}|${UNSPACED_CHARACTER}`, 'gu');
+
+/**
+ * Splits `text` at everything but letters and digits. In an unspaced script each character is a
+ * token, so a word inside a sentence is found as a phrase, without a dictionary.
+ */
+export function tokenizeText(text: string): SearchToken[] {
+  return Array.from(text.matchAll(TOKEN_PATTERN), match => ({
+    text: normalizeWord(match[0]),
+    start: match.index,
+    end: match.index + match[0].length,
+  })).filter(token => token.text !== '');
+}
+
+export function getTokenTexts(text: string): string[] {
+  return tokenizeText(text).map(token => token.text);
+}
