@@ -136,6 +136,27 @@ CREATE TABLE "review_orders" (
 	"change_sequence" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "search_blocks" (
+	"file_id" uuid NOT NULL,
+	"start_index" integer NOT NULL,
+	"lexemes" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_segments" (
+	"file_id" uuid NOT NULL,
+	"segment_index" integer NOT NULL,
+	"segment_id" uuid NOT NULL,
+	"tokens" text NOT NULL,
+	CONSTRAINT "search_segments_file_id_segment_index_pk" PRIMARY KEY("file_id","segment_index")
+);
+--> statement-breakpoint
+CREATE TABLE "search_titles" (
+	"file_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"tokens" text NOT NULL,
+	CONSTRAINT "search_titles_file_id_pk" PRIMARY KEY("file_id")
+);
+--> statement-breakpoint
 CREATE TABLE "mutations" (
 	"id" uuid NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -237,6 +258,9 @@ ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_org_id_organizations_id_
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expired_files" ADD CONSTRAINT "expired_files_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_orders" ADD CONSTRAINT "review_orders_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_blocks" ADD CONSTRAINT "search_blocks_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_segments" ADD CONSTRAINT "search_segments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_titles" ADD CONSTRAINT "search_titles_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutations" ADD CONSTRAINT "mutations_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -258,6 +282,9 @@ CREATE INDEX "files_owner_id_change_sequence_id_index" ON "files" USING btree ("
 CREATE INDEX "audit_events_org_id_id_index" ON "audit_events" USING btree ("org_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "profiles_email_index" ON "profiles" USING btree ("email",("email_verified_at" is null));--> statement-breakpoint
 CREATE INDEX "review_orders_owner_id_change_sequence_id_index" ON "review_orders" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "search_blocks_file_id_index" ON "search_blocks" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "search_blocks_lexemes_index" ON "search_blocks" USING gin ("lexemes") WITH (gin_pending_list_limit=1024);--> statement-breakpoint
+CREATE INDEX "search_titles_owner_id_index" ON "search_titles" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "tombstones_owner_id_change_sequence_id_index" ON "tombstones" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
 CREATE INDEX "templates_owner_id_change_sequence_id_index" ON "templates" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
 CREATE INDEX "segments_owner_id_change_sequence_id_index" ON "segments" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
