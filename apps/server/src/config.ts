@@ -10,7 +10,10 @@ import { billingSettingsSchema } from './billing/settings';
 
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: z.string('must be set to the address of a PostgreSQL database'),
+  /** Comma-separated hosts to which production accepts an unencrypted connection. */
+  TRUSTED_HOSTS: z.string().optional(),
 });
+export type DatabaseSettings = z.infer<typeof databaseSettingsSchema>;
 
 /** Every environment variable. Each adapter and feature declares its own in a `settings.ts`. */
 export const configSchema = z.object({

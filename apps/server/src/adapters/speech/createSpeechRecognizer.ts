@@ -1,7 +1,10 @@
-// SCAFFOLD
+import { createPocketSphinxRecognizer } from './pocketsphinx/pocketSphinxRecognizer';
 import type { SpeechSettings } from './settings';
 import type { SpeechRecognizer } from './speechRecognizer';
+import { createWhisperRecognizer } from './whisper/whisperRecognizer';
 
 export function createSpeechRecognizer(settings: SpeechSettings): SpeechRecognizer {
-  return { close: async () => {} } as SpeechRecognizer;
+  return settings.SPEECH_ENGINE === 'whisper'
+    ? createWhisperRecognizer(settings)
+    : createPocketSphinxRecognizer(settings);
 }

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
+import { pocketSphinxSettingsSchema } from './pocketsphinx/settings';
+import { whisperSettingsSchema } from './whisper/settings';
+
 export const speechSettingsSchema = z.object({
   SPEECH_ENGINE: z.enum(['whisper', 'pocketsphinx'], 'must be set to whisper or pocketsphinx'),
-  SPEECH_SERVER_URL: z.url().optional(),
+  ...pocketSphinxSettingsSchema.shape,
+  ...whisperSettingsSchema.shape,
 });
 export type SpeechSettings = z.infer<typeof speechSettingsSchema>;
