@@ -1,8 +1,9 @@
-import { type Account, profileSchema } from '@quotepin/contracts';
+import { type Account, accountSchema } from '@quotepin/contracts';
 import { eq } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/database';
 import { type ProfileRow, profiles } from '../db/tables/profiles';
+import { getOrganization } from '../organizations/organizationRows';
 import { getUsage } from '../usage/usageLedger';
 
 export function getProfile(database: Database, ownerId: string): Promise<ProfileRow> {
@@ -10,5 +11,9 @@ export function getProfile(database: Database, ownerId: string): Promise<Profile
 }
 
 export async function getAccount(database: Database, profile: ProfileRow): Promise<Account> {
-  return { profile: profileSchema.parse(profile), usage: await getUsage(database, profile.id) };
+  return accountSchema.parse({
+    profile,
+    usage: await getUsage(database, profile.id),
+    organization: profile.orgId ? await getOrganization(database, profile.orgId) : undefined,
+  });
 }

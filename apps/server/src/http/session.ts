@@ -1,9 +1,8 @@
 import { createHash } from 'node:crypto';
 
-import { and, eq, gt } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { MiddlewareHandler } from 'hono';
 
-import { NOW } from '../db/columns';
 import type { Database } from '../db/database';
 import { devices } from '../db/tables/devices';
 import { profiles } from '../db/tables/profiles';
@@ -33,19 +32,15 @@ export async function authenticateRequest(
       deviceId: devices.id,
       orgId: profiles.orgId,
       deletedAt: profiles.deletedAt,
+      isExpired: sql<boolean>`${devices.accessTokenExpiresAt} <= now()`,
     })
     .from(devices)
     .innerJoin(profiles, eq(profiles.id, devices.ownerId))
-    .where(
-      and(
-        eq(devices.accessTokenHash, hashToken(accessToken)),
-        gt(devices.accessTokenExpiresAt, NOW)
-      )
-    );
-  if (!row) throw new ApiError('invalid_token', 'The access token is unknown or expired');
-  const { deletedAt, ...session } = row;
-  if (deletedAt) throw new ApiError('account_deleted', 'The account was deleted');
-  return session;
+    .where(eq(devices.accessTokenHash, hashToken(accessToken)));
+  if (row?.deletedAt) throw new ApiError('account_deleted', 'The account was deleted');
+  if (!row || row.isExpired)
+    throw new ApiError('invalid_token', 'The access token is unknown or expired');
+  return { ownerId: row.ownerId, deviceId: row.deviceId, orgId: row.orgId };
 }
 
 export function requireSession(

@@ -1,7 +1,13 @@
-// SCAFFOLD
 import type { Dependencies } from '../dependencies';
-import type { JobHandler } from '../jobs/jobDefinition';
+import { createJobHandler, type JobHandler } from '../jobs/jobDefinition';
+import { enforceRetentionJob } from '../jobs/organizationJobs';
+import { enforceRetention } from './enforceRetention';
 
 export function createOrganizationJobHandlers(dependencies: Dependencies): JobHandler[] {
-  return [];
+  return [
+    createJobHandler({
+      definition: enforceRetentionJob,
+      runJob: () => enforceRetention(dependencies),
+    }),
+  ];
 }

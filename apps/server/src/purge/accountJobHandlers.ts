@@ -1,7 +1,13 @@
-// SCAFFOLD
 import type { Dependencies } from '../dependencies';
-import type { JobHandler } from '../jobs/jobDefinition';
+import { purgeAccountJob } from '../jobs/accountJobs';
+import { createJobHandler, type JobHandler } from '../jobs/jobDefinition';
+import { purgeAccount } from './purgeAccount';
 
 export function createAccountPurgeJobHandlers(dependencies: Dependencies): JobHandler[] {
-  return [];
+  return [
+    createJobHandler({
+      definition: purgeAccountJob,
+      runJob: ({ ownerId }) => purgeAccount(dependencies, ownerId),
+    }),
+  ];
 }
