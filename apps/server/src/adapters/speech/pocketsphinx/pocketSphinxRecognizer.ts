@@ -1,11 +1,55 @@
-// SCAFFOLD
-import type { SpeechRecognizer } from '../speechRecognizer';
+import type { ChildProcess } from 'node:child_process';
+import { existsSync } from 'node:fs';
+
+import { attempt, Semaphore } from 'es-toolkit';
+
+import type { RecognizedWord, SpeechRecognizer } from '../speechRecognizer';
+import { loadBinding } from './binding';
+import { getModelOptions } from './decoder';
+import { requestWords, startDecoderProcess } from './decoderProcess';
 import type { PocketSphinxSettings } from './settings';
 
 export function isPocketSphinxInstalled(settings: PocketSphinxSettings): boolean {
-  return false;
+  const [loadError] = attempt(loadBinding);
+  const modelPaths = Object.values(getModelOptions(settings.POCKETSPHINX_MODEL_DIRECTORY));
+  return !loadError && modelPaths.every(path => existsSync(path));
 }
 
+/** Decodes in a pool of child processes, each of which starts when it is first needed. */
 export function createPocketSphinxRecognizer(settings: PocketSphinxSettings): SpeechRecognizer {
-  return { close: async () => {} } as SpeechRecognizer;
+  const semaphore = new Semaphore(settings.POCKETSPHINX_PROCESS_COUNT);
+  const busyProcesses = new Set<ChildProcess>();
+  let idleProcesses: ChildProcess[] = [];
+
+  async function decodeInPool(samples: Int16Array, signal: AbortSignal): Promise<RecognizedWord[]> {
+    signal.throwIfAborted();
+    idleProcesses = idleProcesses.filter(idleProcess => idleProcess.connected);
+    const decoderProcess =
+      idleProcesses.pop() ?? startDecoderProcess(settings.POCKETSPHINX_MODEL_DIRECTORY);
+    busyProcesses.add(decoderProcess);
+    try {
+      const words = await requestWords(decoderProcess, samples, signal);
+      idleProcesses.push(decoderProcess);
+      return words;
+    } catch (error) {
+      // Its late response must never reach the next request, which can be another user's.
+      decoderProcess.kill();
+      throw error;
+    } finally {
+      busyProcesses.delete(decoderProcess);
+    }
+  }
+
+  return {
+    engine: 'pocketsphinx',
+    languages: isPocketSphinxInstalled(settings) ? ['en'] : [],
+    concurrency: settings.POCKETSPHINX_PROCESS_COUNT,
+    async recognizeChunk(samples, { signal }) {
+      await semaphore.acquire();
+      return decodeInPool(samples, signal).finally(() => semaphore.release());
+    },
+    async close() {
+      for (const decoderProcess of [...idleProcesses, ...busyProcesses]) decoderProcess.kill();
+    },
+  };
 }
