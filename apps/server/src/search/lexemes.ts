@@ -1,0 +1,40 @@
+import type { ParsedSearchQuery } from '@quotepin/core';
+import { uniq, windowed } from 'es-toolkit';
+
+// A token has only letters, digits and marks, so nothing in this file needs escaping.
+
+const OWNER_KEY_LENGTH = 8;
+
+/**
+ * A lexeme is one token or a pair of adjacent ones; pairs make a phrase of common words selective.
+ * It starts with the owner's key and its token count, so a prefix scan reads only what it needs.
+ */
+function formatLexeme(ownerId: string, tokens: string[]): string {
+  return `'${ownerId.slice(0, OWNER_KEY_LENGTH)}${tokens.length}${tokens.join(' ')}'`;
+}
+
+/** Returns a tsvector without positions, of which PostgreSQL keeps only a limited number. */
+export function formatTsvector(ownerId: string, tokenLists: string[][]): string {
+  const sequences = tokenLists.flatMap(tokens => [...windowed(tokens, 1), ...windowed(tokens, 2)]);
+  return uniq(sequences.map(tokens => formatLexeme(ownerId, tokens))).join(' ');
+}
+
+export function formatTsquery(ownerId: string, { terms }: ParsedSearchQuery): string {
+  return terms
+    .map(({ tokens, isPrefix }) => {
+      const sequences = tokens.length === 1 ? [tokens] : windowed(tokens, 2);
+      const lexemes = sequences.map(sequence => formatLexeme(ownerId, sequence));
+      return lexemes.join(' & ') + (isPrefix ? ':*' : '');
+    })
+    .join(' & ');
+}
+
+/** Returns the value of a `tokens` column, in which every token has a space on each side. */
+export function formatTokens(tokens: string[]): string {
+  return ` ${tokens.join(' ')} `;
+}
+
+/** Returns the LIKE patterns that a `tokens` column must all match. */
+export function formatTokenPatterns({ terms }: ParsedSearchQuery): string[] {
+  return terms.map(({ tokens, isPrefix }) => `% ${tokens.join(' ')}${isPrefix ? '' : ' '}%`);
+}
