@@ -10,7 +10,7 @@ export interface Cue {
 }
 
 const MAX_CUE_COUNT = 50_000;
-const MAX_CUE_LENGTH = 20_000;
+const MAX_CUE_LENGTH = 10_000;
 /** A last cue may outlast the longest recording by a minute. */
 const MAX_END_TIME_SEC = MAX_FILE_DURATION_SEC + 60;
 

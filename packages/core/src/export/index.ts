@@ -1,1 +1,5 @@
-export {}; // SCAFFOLD
+export * from './createDocx';
+export * from './createSafeFileName';
+export * from './exportedTranscript';
+export * from './plainText';
+export * from './subtitles';
