@@ -1,12 +1,15 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { constants, createReadStream, existsSync } from 'node:fs';
-import { copyFile, mkdir, open, rename, rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { constants, createReadStream } from 'node:fs';
+import { copyFile, link, mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
+import { LoggableError } from '../../logger';
+
+import { hashStream } from './hashStream';
 import type { MediaStore } from './mediaStore';
 
-const STREAM_BUFFER_BYTES = 1024 * 1024;
+const STREAM_OPTIONS = { highWaterMark: 1024 * 1024 };
 
 async function createParentDirectory(path: string): Promise<void> {
   await mkdir(dirname(path), { recursive: true, mode: 0o700 });
@@ -17,10 +20,27 @@ async function flushToDisk(path: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-async function hashFile(path: string): Promise<string> {
-  const hash = createHash('sha256');
-  await pipeline(createReadStream(path, { highWaterMark: STREAM_BUFFER_BYTES }), hash);
-  return hash.digest('hex');
+/** Replaces `path` atomically and durably with the file that `createFile` creates. */
+async function replaceFile(
+  path: string,
+  createFile: (temporaryPath: string) => Promise<void>
+): Promise<void> {
+  const temporaryPath = `${path}.${randomUUID()}`;
+  try {
+    await createFile(temporaryPath);
+    await flushToDisk(temporaryPath);
+    await rename(temporaryPath, path);
+    await flushToDisk(dirname(path));
+  } finally {
+    await rm(temporaryPath, { force: true });
+  }
+}
+
+async function requireFileSize(path: string, expectedBytes: number): Promise<void> {
+  const { size } = await stat(path);
+  if (size !== expectedBytes) {
+    throw new LoggableError(`The assembled parts have ${size} bytes, expected ${expectedBytes}`);
+  }
 }
 
 /** Parts are written at their offsets in one file, so assembling them copies nothing. */
@@ -35,36 +55,30 @@ export function createDirectoryMediaStore(rootDirectory: string): MediaStore {
       const handle = await open(path, constants.O_WRONLY | constants.O_CREAT);
       await pipeline(
         body,
-        handle.createWriteStream({ start: part.offsetBytes, highWaterMark: STREAM_BUFFER_BYTES })
+        handle.createWriteStream({ ...STREAM_OPTIONS, start: part.offsetBytes })
       );
+      // The client never sends an acknowledged part again, so it must survive a power failure.
+      await flushToDisk(path);
     },
 
-    async assembleParts(key) {
+    async assembleParts(key, layout) {
       const path = getPath(key);
-      await rename(getPartsPath(key), path).catch((error: NodeJS.ErrnoException) => {
-        const isAlreadyAssembled = error.code === 'ENOENT' && existsSync(path);
-        if (!isAlreadyAssembled) throw error;
-      });
-      const [sha256] = await Promise.all([
-        hashFile(path),
-        flushToDisk(path),
-        flushToDisk(dirname(path)),
-      ]);
-      return sha256;
+      try {
+        // After a rename, a duplicate part would start a new parts file that lacks the others.
+        await replaceFile(path, temporaryPath => link(getPartsPath(key), temporaryPath));
+      } catch (error) {
+        // A concurrent call can have assembled the object and deleted its parts.
+        if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+      }
+      await requireFileSize(path, layout.sizeBytes);
+      return hashStream(createReadStream(path, STREAM_OPTIONS));
     },
 
     deleteParts: key => rm(getPartsPath(key), { force: true }),
 
     async writeObject(key, sourcePath) {
-      const temporaryPath = `${getPath(key)}.${randomUUID()}`;
-      await createParentDirectory(temporaryPath);
-      try {
-        await copyFile(sourcePath, temporaryPath);
-        await flushToDisk(temporaryPath);
-        await rename(temporaryPath, getPath(key));
-      } finally {
-        await rm(temporaryPath, { force: true });
-      }
+      await createParentDirectory(getPath(key));
+      await replaceFile(getPath(key), temporaryPath => copyFile(sourcePath, temporaryPath));
     },
 
     async readObject(key, range) {
