@@ -46,14 +46,10 @@ function describeHttpConnection(settingName: string, url: string): Connection {
 
 function describeSmtpConnection(smtpUrl: string): Connection {
   const { hostname, protocol, searchParams } = new URL(smtpUrl);
-  const isEnabled = (option: string): boolean => searchParams.get(option) === 'true';
-  // In Nodemailer, each of the other two options overrides requireTLS.
-  const requiresStartTls =
-    isEnabled('requireTLS') && !isEnabled('ignoreTLS') && !isEnabled('opportunisticTLS');
   return {
     settingName: 'SMTP_URL',
     host: hostname,
-    isEncrypted: protocol === 'smtps:' || requiresStartTls,
+    isEncrypted: protocol === 'smtps:' || searchParams.get('requireTLS') === 'true',
     encryptionHint: 'smtps:// or requireTLS=true',
   };
 }

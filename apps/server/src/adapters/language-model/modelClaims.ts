@@ -10,17 +10,38 @@ const MARKER_PATTERN = /\s*\[s?\d+(,\s*s?\d+)*\]/g;
 /** Includes line breaks, and the characters that PostgreSQL cannot store. */
 const SEPARATOR_PATTERN = /[\s\p{Control}\p{Surrogate}]+/gu;
 
-export const modelReferenceSchema = z.object({ label: z.string(), quote: z.string() });
+/** In characters. The server ends a string there, which stops a model that loops. */
+const MAX_QUOTE_LENGTH = 400;
+const MAX_TEXT_LENGTH = 600;
 
-/** `references` comes first, so that the model writes its claim after the evidence. */
-export const modelClaimSchema = z.object({
-  references: z.array(modelReferenceSchema),
-  text: z.string(),
-});
+interface ModelReference {
+  label: string;
+  quote: string;
+}
+
+type ModelClaimSchema = z.ZodObject<{
+  references: z.ZodArray<z.ZodType<ModelReference>>;
+  text: z.ZodString;
+}>;
+
+/**
+ * `references` comes first, so that the model writes its claim after the evidence. The `meta`
+ * constraints steer the server's decoding only: one wrong label must not discard a whole response.
+ */
+export function createModelClaimSchema(batch: Passage[]): ModelClaimSchema {
+  const referenceSchema = z.object({
+    label: z.string().meta({ enum: batch.map(passage => passage.label) }),
+    quote: z.string().meta({ maxLength: MAX_QUOTE_LENGTH }),
+  });
+  return z.object({
+    references: z.array(referenceSchema),
+    text: z.string().meta({ maxLength: MAX_TEXT_LENGTH }),
+  });
+}
 
 /** Maps labels back to segment ids, and drops a reference whose label is not in `batch`. */
 export function convertModelClaim(
-  { text, references }: z.infer<typeof modelClaimSchema>,
+  { text, references }: z.infer<ModelClaimSchema>,
   batch: Passage[]
 ): Claim {
   return {

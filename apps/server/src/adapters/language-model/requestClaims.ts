@@ -4,15 +4,13 @@ import type { Claim } from '../analyzer/transcriptAnalyzer';
 
 import { getMaxBatchBytes, requestInBatches, splitConsecutively } from './batches';
 import { SYSTEM_MESSAGE } from './instructions';
-import { convertModelClaim, modelClaimSchema } from './modelClaims';
+import { convertModelClaim, createModelClaimSchema } from './modelClaims';
 import { type Passage, selectCitedPassages } from './passages';
 import { type LanguageModelServer, requestCompletion } from './requestCompletion';
 import { formatUserMessage, type Query } from './userMessage';
 
 /** A merge round runs only on this share of the previous input or less, which bounds the rounds. */
 const MAX_MERGE_INPUT_SHARE = 0.75;
-
-const outputSchema = z.object({ claims: z.array(modelClaimSchema) });
 
 function requestClaimsByBatch(
   server: LanguageModelServer,
@@ -24,6 +22,7 @@ function requestClaimsByBatch(
     splitPassages: splitConsecutively,
     async requestBatch(batch) {
       const userMessage = formatUserMessage(query, batch);
+      const outputSchema = z.object({ claims: z.array(createModelClaimSchema(batch)) });
       const request = { systemMessage: SYSTEM_MESSAGE, userMessage, outputSchema };
       const { claims } = await requestCompletion(server, request, signal);
       return claims.map(claim => convertModelClaim(claim, batch));

@@ -1,9 +1,9 @@
 import { contradictionKindSchema } from '@quotepin/contracts';
 import { findLowConfidenceRanges } from '@quotepin/core';
-import { uniqBy, words } from 'es-toolkit';
+import { isEqual, uniqBy, uniqWith, words } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { Claim, ClaimReference } from '../analyzer/transcriptAnalyzer';
+import type { AnalysisSegment, Claim, ClaimReference } from '../analyzer/transcriptAnalyzer';
 
 import { getMaxBatchBytes, requestInBatches, splitPairwise } from './batches';
 import {
@@ -11,7 +11,7 @@ import {
   CONTRADICTION_INSTRUCTION,
   SYSTEM_MESSAGE,
 } from './instructions';
-import { convertModelClaim, modelClaimSchema, modelReferenceSchema } from './modelClaims';
+import { convertModelClaim, createModelClaimSchema } from './modelClaims';
 import { type Passage, selectCitedPassages } from './passages';
 import { requestAllClaims } from './requestClaims';
 import { type LanguageModelServer, requestCompletion } from './requestCompletion';
@@ -24,17 +24,20 @@ const MAX_UNFILTERED_BATCH_COUNT = 28;
 
 const QUERY = { instruction: CONTRADICTION_INSTRUCTION };
 
-const outputSchema = z.object({
-  claims: z.array(
-    modelClaimSchema.extend({
-      references: z.array(modelReferenceSchema).length(STATEMENT_COUNT),
-      kind: contradictionKindSchema,
-    })
-  ),
-});
+function findSegment(batch: Passage[], segmentId: string): AnalysisSegment | undefined {
+  return batch.find(passage => passage.segment.id === segmentId)?.segment;
+}
+
+/** Checked before duplicates are removed, so that a misquoted report cannot displace a valid one. */
+function hasTwoStatements({ references }: Claim, batch: Passage[]): boolean {
+  const validReferences = references.filter(({ segmentId, quote }) =>
+    findSegment(batch, segmentId)?.text.includes(quote)
+  );
+  return uniqWith(validReferences, isEqual).length === STATEMENT_COUNT;
+}
 
 function listLowConfidenceWords({ segmentId, quote }: ClaimReference, batch: Passage[]): string[] {
-  const segment = batch.find(passage => passage.segment.id === segmentId)?.segment;
+  const segment = findSegment(batch, segmentId);
   if (!segment) return [];
   const quoteStart = segment.text.indexOf(quote);
   return findLowConfidenceRanges(segment)
@@ -55,11 +58,17 @@ async function requestBatchContradictions(
   signal: AbortSignal
 ): Promise<Claim[]> {
   const userMessage = formatUserMessage(QUERY, batch);
+  const claimSchema = createModelClaimSchema(batch);
+  const contradictionSchema = claimSchema.extend({
+    references: claimSchema.shape.references.length(STATEMENT_COUNT),
+    kind: contradictionKindSchema,
+  });
+  const outputSchema = z.object({ claims: z.array(contradictionSchema) });
   const request = { systemMessage: SYSTEM_MESSAGE, userMessage, outputSchema };
   const { claims } = await requestCompletion(server, request, signal);
   return claims.flatMap(modelClaim => {
     const claim = convertModelClaim(modelClaim, batch);
-    if (claim.references.length < STATEMENT_COUNT) return [];
+    if (!hasTwoStatements(claim, batch)) return [];
     const hasLowConfidence = hasLowConfidenceDifference(claim, batch);
     return { ...claim, contradiction: { kind: modelClaim.kind, hasLowConfidence } };
   });

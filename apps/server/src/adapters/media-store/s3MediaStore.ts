@@ -14,6 +14,9 @@ import { hashStream } from './hashStream';
 import type { MediaStore } from './mediaStore';
 import type { S3Bucket } from './s3Bucket';
 
+/** The transcription jobs delete such directories after a killed worker has left them behind. */
+const TEMPORARY_DIRECTORY_PREFIX = 'quotepin-decode-';
+
 function getPartsPrefix(key: string): string {
   return `${key}.parts/`;
 }
@@ -61,7 +64,7 @@ export function createS3MediaStore(bucket: S3Bucket): MediaStore {
     readObject: (key, range) => bucket.getStream(key, range),
 
     async readObjectByPath(key, readPath) {
-      const directory = await mkdtemp(join(tmpdir(), 'quotepin-object-'));
+      const directory = await mkdtemp(join(tmpdir(), TEMPORARY_DIRECTORY_PREFIX));
       try {
         const path = join(directory, basename(key));
         await pipeline(await bucket.getStream(key), createWriteStream(path));

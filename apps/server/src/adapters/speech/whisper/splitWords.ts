@@ -1,7 +1,7 @@
 import type { TextRange } from '@quotepin/core';
 
 const UNSPACED_SCRIPT_PATTERN =
-  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\p{sc=Tibetan}]/u;
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
 
 /** The end of a separator that belongs to the next word, such as an opening quote or a `$`. */
 const WORD_PREFIX_PATTERN = /(«\s)?(?<=\s)\S*$|[\p{Ps}\p{Pi}]*$/u;
