@@ -8,6 +8,8 @@ import { promisify } from 'node:util';
 
 /** "The contract was signed on the third of March.", synthesised with flite. */
 export const CONTRACT_CLIP_PATH = resolve('tests/fixtures/contract-sentence.flac');
+/** "The police arrived at the house after midnight.", in another flite voice. */
+const POLICE_CLIP_PATH = resolve('tests/fixtures/police-sentence.flac');
 
 const FIXTURE_DIRECTORY = join(tmpdir(), `quotepin-fixtures-${userInfo().uid}`);
 const CLIP_SAMPLE_RATE_HZ = 16_000;
@@ -57,6 +59,19 @@ export function createSpeechFile(
       '-t',
       `${durationSec}`,
     ],
+    extension
+  );
+}
+
+/** Renders an ffmpeg filter graph in which `[0]` is the contract clip and `[1]` the police clip. */
+export function createFilteredFile(
+  filterGraph: string,
+  extension: string,
+  outputArguments: string[] = []
+): Promise<string> {
+  const inputArguments = ['-i', CONTRACT_CLIP_PATH, '-i', POLICE_CLIP_PATH];
+  return createMediaFile(
+    [...inputArguments, '-filter_complex', filterGraph, ...outputArguments],
     extension
   );
 }

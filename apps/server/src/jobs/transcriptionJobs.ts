@@ -34,7 +34,7 @@ export const transcribeChunkJob: JobDefinition<ChunkPayload> = {
   name: 'transcribe-chunk',
   payloadSchema: chunkPayloadSchema,
   retryLimit: 4,
-  timeoutSec: 180,
+  timeoutSec: 120,
 };
 
 export const assembleTranscriptJob: JobDefinition<RunPayload> = {

@@ -3,6 +3,7 @@ import { meanBy } from 'es-toolkit';
 
 import type { Database } from '../db/database';
 import { transcriptionChunks } from '../db/tables/transcriptionRuns';
+import type { RunRow } from '../db/tables/transcriptionRuns';
 import type { Dependencies } from '../dependencies';
 import { updateFile } from '../files/fileRows';
 import type { RunPayload } from '../jobs/transcriptionJobs';
@@ -12,7 +13,6 @@ import { assignSpeakers, type FinishedChunk } from './assignSpeakers';
 import { buildSegments } from './buildSegments';
 import { finishRun, refundRun } from './endRun';
 import { findActiveRun, updateActiveRun } from './runRows';
-import type { RunRow } from '../db/tables/transcriptionRuns';
 
 async function listFinishedChunks(database: Database, runId: string): Promise<FinishedChunk[]> {
   const chunks = await database

@@ -1,9 +1,13 @@
-import { groupBy } from 'es-toolkit';
+import { countBy, groupBy } from 'es-toolkit';
 
 import type { RecognizedWord } from '../adapters/speech/speechRecognizer';
 import type { ChunkRow } from '../db/tables/transcriptionRuns';
-import { selectChannelTurns } from './audio/channelTurns';
+import { findTurnIndex } from './audio/channelTurns';
+import { getMidpointMs } from './audio/timeSpans';
 import { clusterSpeakers, type VoiceChunk } from './speakers';
+
+/** Labels that put more of the words on one speaker have separated nobody. */
+const MAX_SINGLE_LABEL_FRACTION = 0.98;
 
 export type FinishedChunk = VoiceChunk & Pick<ChunkRow, 'groupIndex' | 'channelTurns'>;
 
@@ -14,21 +18,28 @@ export type AttributedWord = Required<RecognizedWord>;
 type SpeakerLabels = (number | string | undefined)[];
 
 function getChannelLabels({ words, channelTurns }: FinishedChunk): SpeakerLabels {
-  return words.map(word => {
-    const midpointMs = (word.startMs + word.endMs) / 2;
-    return selectChannelTurns(channelTurns, { startMs: midpointMs, endMs: midpointMs })[0]
-      ?.channelIndex;
-  });
+  return words.map(
+    word => channelTurns[findTurnIndex(channelTurns, getMidpointMs(word))]?.channelIndex
+  );
 }
 
-/** Prefers microphones, then the engine's labels, if they agree with `speakerCount`; else voices. */
+function areLabelsUsable(labels: SpeakerLabels, speakerCount: number | null): boolean {
+  if (labels.includes(undefined)) return false;
+  const wordCounts = Object.values(countBy(labels, String));
+  return speakerCount === null
+    ? Math.max(...wordCounts) <= MAX_SINGLE_LABEL_FRACTION * labels.length
+    : wordCounts.length === speakerCount;
+}
+
+/** Prefers the microphones, then the engine's labels, then the voices. */
 function labelGroup(chunks: FinishedChunk[], speakerCount: number | null): SpeakerLabels {
-  const channelLabels = chunks.flatMap(getChannelLabels);
-  const engineLabels = chunks.flatMap(chunk => chunk.words.map(word => word.speaker));
-  const isUsable = (labels: SpeakerLabels): boolean =>
-    !labels.includes(undefined) && (speakerCount === null || new Set(labels).size === speakerCount);
+  const candidates = [
+    chunks.flatMap(getChannelLabels),
+    chunks.flatMap(chunk => chunk.words.map(word => word.speaker)),
+  ];
   return (
-    [channelLabels, engineLabels].find(isUsable) ?? clusterSpeakers(chunks, speakerCount).flat()
+    candidates.find(labels => areLabelsUsable(labels, speakerCount)) ??
+    clusterSpeakers(chunks, speakerCount).flat()
   );
 }
 

@@ -4,6 +4,7 @@ import { MediaError } from '../adapters/ffmpeg/mediaError';
 import { type ProbedMedia, probeMedia } from '../adapters/ffmpeg/probeMedia';
 import { getOriginalKey, getPlaybackKey } from '../adapters/media-store/mediaKeys';
 import { runOwnerTransaction } from '../db/ownerTransaction';
+import type { FileRow } from '../db/tables/files';
 import { transcriptionRuns } from '../db/tables/transcriptionRuns';
 import type { Dependencies } from '../dependencies';
 import { findFile, updateFile } from '../files/fileRows';
@@ -14,7 +15,6 @@ import { failRun } from './endRun';
 import { type ActiveRun, findActiveRun, getRunPayload, updateActiveRun } from './runRows';
 import { startRecognition } from './startRecognition';
 import { runInTemporaryDirectory } from './temporaryDirectory';
-import type { FileRow } from '../db/tables/files';
 
 /** The base timeout of the job covers this much audio beyond the file's estimated duration. */
 const DURATION_TOLERANCE_SEC = 10 * 60;

@@ -1,4 +1,4 @@
-import type { FailureCode } from '@quotepin/contracts';
+import { type FailureCode, SUBTITLES_ENGINE } from '@quotepin/contracts';
 import { and, eq, gt, ne } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
@@ -15,7 +15,7 @@ async function hasRecognizedTranscript(database: Database, fileId: string): Prom
   const isRecognized = and(
     eq(transcripts.fileId, fileId),
     eq(transcripts.kind, 'machine'),
-    ne(transcripts.engine, 'subtitles'),
+    ne(transcripts.engine, SUBTITLES_ENGINE),
     gt(transcripts.segmentCount, 0)
   );
   return (await database.$count(transcripts, isRecognized)) > 0;

@@ -8,7 +8,6 @@ import type { SpeechRecognizer } from '../adapters/speech/speechRecognizer';
 import { INSERT_BATCH_SIZE } from '../db/syncRecords';
 import { transcriptionChunks } from '../db/tables/transcriptionRuns';
 import type { Dependencies } from '../dependencies';
-import { updateFile } from '../files/fileRows';
 import type { RunPayload } from '../jobs/transcriptionJobs';
 import type { DecodedAudio } from './audio/decodeAudio';
 import { type NewChunk, writeChunks } from './audio/writeChunks';

@@ -1,22 +1,31 @@
 import { join } from 'node:path';
 
+import { MAX_FILE_DURATION_SEC } from '@quotepin/contracts';
 import { range } from 'es-toolkit';
 
 import { SAMPLE_RATE_HZ } from '../speech/speechRecognizer';
 import { MediaError } from './mediaError';
-import { type AudioTrack, DURATION_LIMIT_ARGUMENTS, type ProbedMedia } from './probeMedia';
+import type { AudioTrack, ProbedMedia } from './probeMedia';
 import { FfmpegInputError, runFfmpeg } from './runFfmpeg';
 
-function buildChannelArguments(track: AudioTrack, channelIndex: number): string[] {
+function buildChannelArguments(
+  media: ProbedMedia,
+  track: AudioTrack,
+  channelIndex: number
+): string[] {
   const filters = [
     `pan=mono|c0=c${channelIndex}`,
     `aresample=${SAMPLE_RATE_HZ}`,
     // Fills gaps in the timestamps with silence. Its `first_pts=0` could replace `adelay`, but that
-    // pads from 0 again whenever the sample rate changes in the middle of a file.
-    'aresample=async=1',
+    // pads from 0 again whenever the audio format changes in the middle of a file.
+    ...(media.hasTimestamps ? ['aresample=async=1'] : []),
     `adelay=${track.delayMs}`,
   ];
-  return ['-map', `0:${track.streamIndex}`, '-af', filters.join(), ...DURATION_LIMIT_ARGUMENTS];
+  return [
+    ['-map', `0:${track.streamIndex}`, '-af', filters.join()],
+    // One more second lets the caller see that the file exceeds the limit.
+    ['-t', `${MAX_FILE_DURATION_SEC + 1}`, '-f', 's16le'],
+  ].flat();
 }
 
 /**
@@ -30,16 +39,11 @@ export async function decodeChannels(
 ): Promise<string[]> {
   const outputs = media.audioTracks.flatMap(track =>
     range(track.channelCount).map(channelIndex => ({
-      channelArguments: buildChannelArguments(track, channelIndex),
+      channelArguments: buildChannelArguments(media, track, channelIndex),
       path: join(outputDirectory, `channel-${track.streamIndex}-${channelIndex}.pcm`),
     }))
   );
-  const outputArguments = outputs.flatMap(output => [
-    ...output.channelArguments,
-    '-f',
-    's16le',
-    output.path,
-  ]);
+  const outputArguments = outputs.flatMap(output => [...output.channelArguments, output.path]);
   try {
     await runFfmpeg({ inputPath: media.path, outputArguments, signal });
   } catch (error) {

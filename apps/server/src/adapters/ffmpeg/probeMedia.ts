@@ -6,31 +6,35 @@ import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { MediaError } from './mediaError';
-import { FfmpegInputError, runFfmpeg, runFfprobe } from './runFfmpeg';
+import { estimateDurationSec, readStreamStartSec } from './packetTimes';
+import { FfmpegInputError, runFfprobe } from './runFfmpeg';
 
 /** Over all tracks. Each channel takes 115 MB of temporary disk space an hour. */
 const MAX_CHANNEL_COUNT = 16;
 
-/** Bytes 1 to 3 of an Olympus, Philips or Grundig dictation file; `enc` is an encrypted one. */
+/** Bytes 1 to 3 of a Digital Speech Standard file; `enc` is an encrypted one. */
 const DICTATION_SIGNATURES = ['dss', 'ds2', 'enc'];
 
-/** Stops ffmpeg just past the limit, so that the rest of an overlong file is never read. */
-export const DURATION_LIMIT_ARGUMENTS = ['-t', `${MAX_FILE_DURATION_SEC + 10}`];
+/** ffmpeg computes their timestamps, and does so wrongly after a change of the sample rate. */
+const FORMATS_WITHOUT_TIMESTAMPS = ['aac', 'mp3'];
+
+const PROBE_ENTRIES =
+  'format=format_name,start_time:stream=index,codec_type,sample_fmt,channels:stream_disposition=attached_pic';
 
 const probeOutputSchema = z.object({
-  format: z.object({ start_time: z.coerce.number().default(0) }),
+  format: z.object({ format_name: z.string(), start_time: z.coerce.number().default(0) }),
   streams: z.array(
     z.object({
       index: z.int(),
       codec_type: z.string().optional(),
-      codec_name: z.string().optional(),
+      /** Absent when ffmpeg has no decoder for the stream. */
+      sample_fmt: z.string().optional(),
       channels: z.int().default(0),
-      start_time: z.coerce.number().default(0),
       disposition: z.object({ attached_pic: z.int() }),
     })
   ),
 });
-type ProbeOutput = z.infer<typeof probeOutputSchema>;
+type Stream = z.infer<typeof probeOutputSchema>['streams'][number];
 
 export interface AudioTrack {
   streamIndex: number;
@@ -42,49 +46,44 @@ export interface AudioTrack {
 export interface ProbedMedia {
   path: string;
   hasVideo: boolean;
+  hasTimestamps: boolean;
   audioTracks: AudioTrack[];
-  /** From the packets' timestamps, because a header's duration can be absent or wrong. */
   estimatedDurationSec: number;
 }
 
-async function readStreams(inputPath: string, signal: AbortSignal): Promise<ProbeOutput> {
-  const entries =
-    'format=start_time:stream=index,codec_type,codec_name,channels,start_time:stream_disposition=attached_pic';
-  const outputArguments = ['-show_entries', entries, '-of', 'json'];
-  return probeOutputSchema.parse(
-    JSON.parse(await runFfprobe({ inputPath, outputArguments, signal }))
-  );
-}
-
-function selectAudioTracks({ format, streams }: ProbeOutput): AudioTrack[] {
+function selectAudioStreams(streams: Stream[]): Stream[] {
   const audioStreams = streams.filter(stream => stream.codec_type === 'audio');
   if (audioStreams.length === 0) throw new MediaError('no_audio_track');
-  // An iPhone video has a spatial track in an unknown codec beside its stereo track.
-  const knownStreams = audioStreams.filter(stream => stream.codec_name && stream.channels > 0);
-  const channelCount = sumBy(knownStreams, stream => stream.channels);
+  // An iPhone video can have an undecodable spatial track beside its stereo track.
+  const decodableStreams = audioStreams.filter(stream => stream.sample_fmt && stream.channels > 0);
+  const channelCount = sumBy(decodableStreams, stream => stream.channels);
   if (channelCount === 0 || channelCount > MAX_CHANNEL_COUNT)
     throw new MediaError('unsupported_media');
-  return knownStreams.map(stream => ({
-    streamIndex: stream.index,
-    channelCount: stream.channels,
-    delayMs: Math.max(0, Math.round((stream.start_time - format.start_time) * 1000)),
-  }));
+  return decodableStreams;
 }
 
-/** Reads the packets without decoding them. */
-async function estimateDurationSec(
-  inputPath: string,
-  audioTracks: AudioTrack[],
-  signal: AbortSignal
-): Promise<number> {
-  const outputArguments = [
-    audioTracks.flatMap(track => ['-map', `0:${track.streamIndex}`]),
-    DURATION_LIMIT_ARGUMENTS,
-    ['-c', 'copy', '-progress', 'pipe:1', '-f', 'null', '-'],
-  ].flat();
-  const progressReports = await runFfmpeg({ inputPath, outputArguments, signal });
-  const endMicroseconds = progressReports.match(/(?<=^out_time_us=)\d+/gm)?.at(-1) ?? 0;
-  return Math.round(Number(endMicroseconds) / 1e6);
+async function describeMedia(path: string, signal: AbortSignal): Promise<ProbedMedia> {
+  const outputArguments = ['-show_entries', PROBE_ENTRIES, '-of', 'json'];
+  const output = await runFfprobe({ inputPath: path, outputArguments, signal });
+  const { format, streams } = probeOutputSchema.parse(JSON.parse(output));
+
+  const audioTracks: AudioTrack[] = [];
+  for (const { index, channels } of selectAudioStreams(streams)) {
+    const startSec =
+      streams.length > 1 ? await readStreamStartSec(path, index, signal) : format.start_time;
+    const delayMs = Math.max(0, Math.round((startSec - format.start_time) * 1000));
+    audioTracks.push({ streamIndex: index, channelCount: channels, delayMs });
+  }
+  const streamIndexes = audioTracks.map(track => track.streamIndex);
+  return {
+    path,
+    audioTracks,
+    hasVideo: streams.some(
+      stream => stream.codec_type === 'video' && !stream.disposition.attached_pic
+    ),
+    hasTimestamps: !FORMATS_WITHOUT_TIMESTAMPS.includes(format.format_name),
+    estimatedDurationSec: await estimateDurationSec(path, streamIndexes, signal),
+  };
 }
 
 async function diagnoseRejection(path: string, { stderr }: FfmpegInputError): Promise<MediaError> {
@@ -97,16 +96,9 @@ async function diagnoseRejection(path: string, { stderr }: FfmpegInputError): Pr
 
 /** Throws a MediaError unless the file has audio within the limits. */
 export async function probeMedia(path: string, signal: AbortSignal): Promise<ProbedMedia> {
-  try {
-    const probeOutput = await readStreams(path, signal);
-    const audioTracks = selectAudioTracks(probeOutput);
-    const estimatedDurationSec = await estimateDurationSec(path, audioTracks, signal);
-    if (estimatedDurationSec > MAX_FILE_DURATION_SEC) throw new MediaError('media_too_long');
-    const hasVideo = probeOutput.streams.some(
-      stream => stream.codec_type === 'video' && !stream.disposition.attached_pic
-    );
-    return { path, hasVideo, audioTracks, estimatedDurationSec };
-  } catch (error) {
+  const media = await describeMedia(path, signal).catch(async (error: unknown) => {
     throw error instanceof FfmpegInputError ? await diagnoseRejection(path, error) : error;
-  }
+  });
+  if (media.estimatedDurationSec > MAX_FILE_DURATION_SEC) throw new MediaError('media_too_long');
+  return media;
 }

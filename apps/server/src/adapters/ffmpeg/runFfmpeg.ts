@@ -28,7 +28,7 @@ export class FfmpegInputError extends LoggableError {
 
 /** ffmpeg exits with this status when it receives SIGINT or SIGTERM. */
 const INTERRUPTED_EXIT_CODE = 255;
-const HOST_FAILURE_PATTERN = /No space left on device|Cannot allocate memory|No such file/;
+const HOST_FAILURE_PATTERN = /No space left on device|No such file/;
 
 async function runProgram(
   program: 'ffmpeg' | 'ffprobe',

@@ -1,3 +1,4 @@
+import type { Word } from '@quotepin/contracts';
 import {
   bigint,
   boolean,
@@ -10,7 +11,6 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { Word } from '@quotepin/contracts';
 
 import { fileColumns } from './files';
 

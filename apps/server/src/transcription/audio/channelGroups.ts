@@ -2,7 +2,8 @@ import { clamp, partition } from 'es-toolkit';
 
 import type { TimeSpan } from '../../db/tables/transcriptionRuns';
 import { measureFrameLevels } from './frameLevels';
-import { getDurationMs, listBlocks, readSamples, SAMPLES_PER_MS } from './pcmFile';
+import { readSamples, SAMPLES_PER_MS } from './pcmFile';
+import { getDurationMs, listBlocks } from './timeSpans';
 
 /** Unrelated voices correlate near 0, and two microphones in one room well above this value. */
 const MIN_SHARED_SOUND_CORRELATION = 0.3;

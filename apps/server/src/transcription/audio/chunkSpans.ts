@@ -2,7 +2,7 @@ import { clamp, minBy, range } from 'es-toolkit';
 
 import type { TimeSpan } from '../../db/tables/transcriptionRuns';
 import { FRAME_DURATION_MS, getMeanLevel } from './frameLevels';
-import { getDurationMs } from './pcmFile';
+import { getDurationMs, getMidpointMs } from './timeSpans';
 
 export const MAX_CHUNK_DURATION_MS = 30_000;
 /** Half of a pause that is longer than the closure of a stop consonant. */
@@ -44,7 +44,7 @@ export function packChunks(speechSpans: TimeSpan[], levels: Uint8Array): TimeSpa
  * that holds its midpoint, so it never extends across removed silence.
  */
 export function mapToRecording(word: TimeSpan, spans: TimeSpan[]): TimeSpan {
-  const midpointMs = (word.startMs + word.endMs) / 2;
+  const midpointMs = getMidpointMs(word);
   let spanOffsetMs = 0;
   for (const span of spans) {
     if (midpointMs < spanOffsetMs + getDurationMs(span) || span === spans.at(-1)) {

@@ -8,7 +8,8 @@ import { encodePlaybackCopy } from '../../adapters/ffmpeg/encodePlaybackCopy';
 import { MediaError } from '../../adapters/ffmpeg/mediaError';
 import type { ProbedMedia } from '../../adapters/ffmpeg/probeMedia';
 import { type ChannelGroup, groupChannels, readMix } from './channelGroups';
-import { listBlocks, readPcmDurationMs } from './pcmFile';
+import { readPcmDurationMs } from './pcmFile';
+import { listBlocks } from './timeSpans';
 
 export interface DecodedAudio {
   /** The temporary directory that holds the channels' files and whatever derives from them. */

@@ -1,6 +1,7 @@
 import { SAMPLE_RATE_HZ } from '../../adapters/speech/speechRecognizer';
 import type { TimeSpan } from '../../db/tables/transcriptionRuns';
-import { listBlocks, readSamples, SAMPLES_PER_MS } from './pcmFile';
+import { readSamples, SAMPLES_PER_MS } from './pcmFile';
+import { listBlocks } from './timeSpans';
 
 export const FRAME_DURATION_MS = 20;
 const FRAME_SAMPLE_COUNT = FRAME_DURATION_MS * SAMPLES_PER_MS;

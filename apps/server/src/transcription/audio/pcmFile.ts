@@ -2,25 +2,13 @@ import { open, stat } from 'node:fs/promises';
 
 import { SAMPLE_RATE_HZ } from '../../adapters/speech/speechRecognizer';
 import type { TimeSpan } from '../../db/tables/transcriptionRuns';
+import { getDurationMs } from './timeSpans';
 
 export const SAMPLES_PER_MS = SAMPLE_RATE_HZ / 1000;
 const BYTES_PER_MS = SAMPLES_PER_MS * Int16Array.BYTES_PER_ELEMENT;
-const BLOCK_DURATION_MS = 10_000;
-
-export function getDurationMs(span: TimeSpan): number {
-  return span.endMs - span.startMs;
-}
 
 export async function readPcmDurationMs(path: string): Promise<number> {
   return Math.floor((await stat(path)).size / BYTES_PER_MS);
-}
-
-/** Divides a recording into spans that are small enough to hold in memory. */
-export function listBlocks(durationMs: number): TimeSpan[] {
-  return Array.from({ length: Math.ceil(durationMs / BLOCK_DURATION_MS) }, (_, index) => ({
-    startMs: index * BLOCK_DURATION_MS,
-    endMs: Math.min(durationMs, (index + 1) * BLOCK_DURATION_MS),
-  }));
 }
 
 /** Reads `span` of a mono PCM file. Samples past the end of the file are 0. */

@@ -1,0 +1,68 @@
+import { readFile } from 'node:fs/promises';
+
+import { afterAll, describe, expect, test } from 'vitest';
+
+import {
+  createPocketSphinxRecognizer,
+  isPocketSphinxInstalled,
+} from '../../apps/server/src/adapters/speech/pocketsphinx/pocketSphinxRecognizer';
+import { pocketSphinxSettingsSchema } from '../../apps/server/src/adapters/speech/pocketsphinx/settings';
+import { createFilteredFile } from '../support/mediaFixtures';
+
+const CONTRACT_TEXT = 'the contract was signed on the third of march';
+const POLICE_TEXT = 'the police arrived at the house after midnight';
+
+const settings = pocketSphinxSettingsSchema.parse({
+  ...process.env,
+  POCKETSPHINX_PROCESS_COUNT: 1,
+});
+const recognizer = createPocketSphinxRecognizer(settings);
+afterAll(recognizer.close);
+
+async function createSamples(filterGraph) {
+  const bytes = await readFile(await createFilteredFile(filterGraph, 'pcm', ['-f', 's16le']));
+  return new Int16Array(new Uint8Array(bytes).buffer);
+}
+
+const contractSamples = await createSamples('[0]anull');
+const policeSamples = await createSamples('[1]anull');
+
+const recognizeWords = (samples, signal = new AbortController().signal) =>
+  recognizer.recognizeChunk(samples, { language: 'en', vocabulary: [], signal });
+const joinWords = words => words.map(word => word.text).join(' ');
+
+describe.skipIf(!isPocketSphinxInstalled(settings))(
+  'PocketSphinx (needs libpocketsphinx3 and pocketsphinx-en-us)',
+  () => {
+    test('concurrent requests each receive their own words', async () => {
+      const results = await Promise.all([
+        recognizeWords(contractSamples),
+        recognizeWords(policeSamples),
+      ]);
+      expect(results.map(joinWords)).toEqual([CONTRACT_TEXT, POLICE_TEXT]);
+    });
+
+    test('word times are relative to the first sample of each request', async () => {
+      await recognizeWords(policeSamples);
+      const [firstWord] = await recognizeWords(await createSamples('[0]adelay=2s'));
+      expect(firstWord.startMs / 1000).toBeCloseTo(2, 0);
+    });
+
+    test('a clear word has a high confidence', async () => {
+      const [, word] = await recognizeWords(contractSamples);
+      expect(word.confidence).toSatisfy(confidence => confidence > 0.5 && confidence <= 1);
+    });
+
+    test('the words of an aborted request never reach the next request', async () => {
+      const longSamples = await createSamples('[0]aloop=loop=10:size=40000');
+      await expect(recognizeWords(longSamples, AbortSignal.timeout(20))).rejects.toThrow();
+      expect(joinWords(await recognizeWords(policeSamples))).toBe(POLICE_TEXT);
+    });
+
+    test('a request fails when its process exits', async () => {
+      const result = recognizeWords(contractSamples);
+      setImmediate(recognizer.close);
+      await expect(result).rejects.toThrow();
+    });
+  }
+);
