@@ -1,4 +1,5 @@
 import type { ParsedSearchQuery } from '@quotepin/core';
+import { type SQL, sql } from 'drizzle-orm';
 import { uniq, windowed } from 'es-toolkit';
 
 // A token has only letters, digits and marks, so nothing in this file needs escaping.
@@ -34,7 +35,10 @@ export function formatTokens(tokens: string[]): string {
   return ` ${tokens.join(' ')} `;
 }
 
-/** Returns the LIKE patterns that a `tokens` column must all match. */
-export function formatTokenPatterns({ terms }: ParsedSearchQuery): string[] {
-  return terms.map(({ tokens, isPrefix }) => `% ${tokens.join(' ')}${isPrefix ? '' : ' '}%`);
+/** The condition that the `tokens` column has every term. */
+export function matchTokens({ terms }: ParsedSearchQuery): SQL {
+  const patterns = terms.map(
+    ({ tokens, isPrefix }) => `% ${tokens.join(' ')}${isPrefix ? '' : ' '}%`
+  );
+  return sql`tokens like all(${sql.param(patterns)})`;
 }

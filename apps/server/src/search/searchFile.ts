@@ -4,13 +4,13 @@ import {
   type SearchHitPage,
 } from '@quotepin/contracts';
 import { createHitPage, parseSearchQuery } from '@quotepin/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
 import type { FileRow } from '../db/tables/files';
 import { searchSegments } from '../db/tables/search';
 import { segments } from '../db/tables/transcripts';
-import { formatTokenPatterns } from './lexemes';
+import { matchTokens } from './lexemes';
 
 /** Returns one page of every hit in the file's current transcript. */
 export async function searchFile(
@@ -26,12 +26,7 @@ export async function searchFile(
     .select({ id, speaker, startMs, text })
     .from(searchSegments)
     .innerJoin(segments, eq(segments.id, searchSegments.segmentId))
-    .where(
-      and(
-        eq(searchSegments.fileId, file.id),
-        sql`${searchSegments.tokens} like all(${sql.param(formatTokenPatterns(query))})`
-      )
-    )
+    .where(and(eq(searchSegments.fileId, file.id), matchTokens(query)))
     .orderBy(searchSegments.segmentIndex)
     .offset(offset)
     .limit(FILE_SEARCH_HITS_PER_PAGE + 1);
