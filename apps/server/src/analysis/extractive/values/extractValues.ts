@@ -1,6 +1,7 @@
 import type { TextRange } from '@quotepin/core';
 import { sortBy, takeWhile } from 'es-toolkit';
 
+import { isNoun } from '../text/contentWords';
 import type { Sentence } from '../text/sentences';
 import type { Token } from '../text/tokenizer';
 
@@ -56,13 +57,17 @@ function maskRanges(text: string, ranges: TextRange[]): string {
 function addCountedNoun(value: Value, tokens: Token[]): Value {
   if (value.kind !== 'count') return value;
   if (/\b(?:once|twice|times)\b/i.test(value.text)) return { ...value, unit: 'time' };
-  const nounPhrase = takeWhile(
-    tokens.filter(token => token.offset >= value.end),
-    token => ['ADJ', 'NOUN', 'PROPN'].includes(token.partOfSpeech)
+  return { ...value, unit: findCountedNoun(tokens.filter(token => token.offset >= value.end)) };
+}
+
+/** Returns the lemma of the head of the noun phrase that `tokens` start with. */
+export function findCountedNoun(tokens: Token[]): string | null {
+  const nounPhrase = takeWhile(tokens, token =>
+    ['ADJ', 'NOUN', 'PROPN'].includes(token.partOfSpeech)
   );
   const nouns = nounPhrase.filter(token => token.partOfSpeech === 'NOUN');
-  const headNoun = nouns.find(token => token.lemma !== token.normal) ?? nouns.at(-1);
-  return { ...value, unit: headNoun?.lemma ?? null };
+  const pluralNoun = nouns.find(token => token.lemma !== token.normal);
+  return (pluralNoun ?? nouns.at(-1))?.lemma ?? null;
 }
 
 /** Detects a number that counts nothing: `no one`, `the blue one`, `Exhibit 4`. */
@@ -76,5 +81,9 @@ function isPronounOrLabel(value: Value, tokens: Token[]): boolean {
     }
     return value.unit === null || previousToken.normal === 'no';
   }
-  return value.unit === null && ['NOUN', 'PROPN'].includes(previousToken?.partOfSpeech ?? '');
+  return (
+    value.unit === null &&
+    previousToken !== undefined &&
+    (previousToken.normal === 'the' || isNoun(previousToken))
+  );
 }

@@ -8,14 +8,17 @@ import type { Hedge, Quantity } from './value';
 type QuantityMatch = Quantity & TextRange & { hedge?: Hedge };
 
 const NUMBER = '\\d+(?:\\.\\d+)?';
+const PER = '(?:an?|per|each|every)';
 /** In `from 5 to 40`, the numbers are too far apart to be one estimate. */
 const MAX_RANGE_RATIO = 2;
 
 const QUANTITY_PATTERN = new RegExp(
   `(?<![\\w.:/-])(?:(?<!from [$£€]?)[$£€]?(?<rangeStart>${NUMBER})(?:-|,? or | to |, maybe |(?<=between \\S+) and ))?` +
-    `(?<symbol>[$£€])?(?<number>${NUMBER}|an?(?= (?:full |whole )?(?:hour|day|week|fortnight|month|year|decade)\\b))` +
+    `(?<symbol>[$£€])?(?<number>${NUMBER}|(?<!\\d [a-z]+s )an?(?= (?:full |whole )?(?:hour|day|week|fortnight|month|year|decade)\\b))` +
     `(?:[ -]?(?:(?:full|whole|solid|straight|more|business|working|calendar) )?(?<unitName>${UNIT_NAME}))?` +
-    `(?![\\w/]|[.:]\\d)(?:(?: times)? (?:an?|per|each|every) (?<ratePeriod>${TIME_UNIT})\\b)?`,
+    `(?![\\w/]|[.:]\\d)` +
+    // A counted noun can precede the period, as in "14 beers a week". It stays outside the match.
+    `(?=(?:(?: [a-z]+s)? ${PER} (?<ratePeriod>${TIME_UNIT})\\b)?)(?: ${PER} ${TIME_UNIT}\\b)?`,
   'g'
 );
 
@@ -28,9 +31,11 @@ export function findQuantities(text: string): QuantityMatch[] {
     const digits = /\d/.test(number) ? number : '1';
     const [minimum, maximum] = [Number(rangeStart), Number(digits)];
     const isRange = minimum < maximum && maximum <= minimum * MAX_RANGE_RATIO;
+    const statedNumber = isRange ? (minimum + maximum) / 2 : maximum;
     return {
       kind: unit?.kind ?? 'count',
-      magnitude: (isRange ? (minimum + maximum) / 2 : maximum) * factor,
+      magnitude: statedNumber * factor,
+      statedNumber,
       unit: unit?.baseUnit ?? null,
       ratePeriod,
       precision: (isRange ? maximum - minimum : getLastDigitValue(digits)) * factor,

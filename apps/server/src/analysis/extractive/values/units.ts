@@ -21,7 +21,7 @@ const OTHER_UNITS: [pattern: string, baseUnit: string, factor: number][] = [
   ['°|degrees?', 'degree', 1],
   ['mph|miles (?:an|per) hour', 'km/h', KILOMETERS_PER_MILE],
   ['kph|km/h|kilomet(?:er|re)s (?:an|per) hour', 'km/h', 1],
-  ['years?[ -]old', 'year of age', 1],
+  ['years?[ -]olds?', 'year of age', 1],
 ];
 
 /** The names of `convert` that are units in ordinary speech, unlike `point`, `turn` or `bit`. */
@@ -40,11 +40,16 @@ export const UNIT_NAME = [...OTHER_UNITS.map(([pattern]) => pattern), CONVERTIBL
 
 export function parseUnit(name: string): MeasureUnit | undefined {
   for (const [pattern, baseUnit, factor] of OTHER_UNITS) {
-    if (new RegExp(`^(?:${pattern})$`).test(name)) return { kind: 'amount', baseUnit, factor };
+    if (matchesWholly(name, pattern)) return { kind: 'amount', baseUnit, factor };
   }
+  if (!matchesWholly(name, CONVERTIBLE_UNIT)) return undefined;
   const unit = UNIT_ALIASES[name.replace(/s$/, '')] ?? (name as Unit);
   const baseUnit = BASE_UNITS.get(getMeasureKind(unit));
   if (!baseUnit) return undefined;
   const kind = baseUnit === 'second' ? 'duration' : 'amount';
   return { kind, baseUnit, factor: convert(1, unit).to(baseUnit) };
+}
+
+function matchesWholly(name: string, pattern: string): boolean {
+  return new RegExp(`^(?:${pattern})$`).test(name);
 }

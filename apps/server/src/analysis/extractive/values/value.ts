@@ -28,7 +28,10 @@ export interface ClockTime {
 export interface Quantity {
   /** An amount is money or a physical measure. */
   kind: 'amount' | 'count' | 'duration';
+  /** In `unit`: 7200 for `two hours`. */
   magnitude: number;
+  /** In the speaker's own unit: 2 for `two hours`. */
+  statedNumber: number;
   /** A base unit (`dollar`, `meter`, `second`), the lemma of a counted noun, or null if unstated. */
   unit: string | null;
   /** `month` for `$900 a month`. */

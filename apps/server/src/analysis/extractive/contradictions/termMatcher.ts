@@ -1,0 +1,106 @@
+import { memoize, orderBy, sumBy } from 'es-toolkit';
+
+import { getRarity, type Word } from '../lexicon/wordSenses';
+import { createSimilarityMeasure } from '../lexicon/wordSimilarity';
+import type { Sentence } from '../text/sentences';
+
+import type { Term, Terms } from './terms';
+
+export interface TermMatcher {
+  sentenceCount: number;
+  /** How unlikely two statements are to share `word` by chance, in nats. */
+  getInformation(word: Word): number;
+  /** From 0 to 1, where 1 is the same stem. */
+  getSimilarity(first: Word, second: Word): number;
+  /** True for a word with too many meanings to relate to others, such as `put` or `go`. */
+  isGeneric(word: Word): boolean;
+  hasMatch(word: Word, terms: Terms): boolean;
+  /** The information of `source` that `target` repeats, in the same words or in related ones. */
+  getSharedInformation(source: Terms, target: Terms): number;
+  /** The information that `terms` shares with itself. */
+  getTotalInformation(terms: Terms): number;
+}
+
+/** Added to the sentence count, so that a word is informative even in two one-sentence files. */
+const PRIOR_SENTENCE_COUNT = 100;
+const MIN_MAIN_TERM_WEIGHT = 0.5;
+const MAX_MAIN_TERM_COUNT = 8;
+const MIN_SIMILARITY = 0.4;
+const MIN_MATCH_STRENGTH = 0.55;
+const MAX_GENERIC_SIMILARITY = 0.6;
+const MAX_GENERIC_RARITY = 0.5;
+
+export function createTermMatcher(sentences: Sentence[]): TermMatcher {
+  const sentenceCounts = new Map<string, number>();
+  for (const { tokens } of sentences) {
+    for (const stem of new Set(tokens.map(token => token.stem)))
+      sentenceCounts.set(stem, (sentenceCounts.get(stem) ?? 0) + 1);
+  }
+  const getCachedRarity = memoize(getRarity);
+  const measureSimilarity = createSimilarityMeasure();
+  // The measure caches by object identity, so equal words must be one object.
+  const internWord = memoize((word: Word) => word, {
+    getCacheKey: word => `${word.lemma}:${word.partOfSpeech}`,
+  });
+
+  function getInformation({ stem, lemma }: Word): number {
+    const frequency = (sentenceCounts.get(stem) ?? 1) / (sentences.length + PRIOR_SENTENCE_COUNT);
+    return -Math.log(frequency) * getCachedRarity(lemma);
+  }
+
+  function getSimilarity(firstWord: Word, secondWord: Word): number {
+    if (firstWord.stem === secondWord.stem) return 1;
+    if (firstWord.partOfSpeech === 'NUM' && secondWord.partOfSpeech === 'NUM') return 0;
+    const [first, second] = [internWord(firstWord), internWord(secondWord)];
+    const similarity = Math.max(measureSimilarity(first, second), measureSimilarity(second, first));
+    if (similarity < MIN_SIMILARITY) return 0;
+    return isGeneric(first) || isGeneric(second)
+      ? Math.min(similarity, MAX_GENERIC_SIMILARITY)
+      : similarity;
+  }
+
+  function isGeneric({ lemma }: Word): boolean {
+    return getCachedRarity(lemma) <= MAX_GENERIC_RARITY;
+  }
+
+  function hasMatch(word: Word, terms: Terms): boolean {
+    return [terms.get(word.stem), ...getMainTerms(terms)].some(
+      term => term && term.weight * getSimilarity(word, term.word) >= MIN_MATCH_STRENGTH
+    );
+  }
+
+  function getSharedInformation(source: Terms, target: Terms): number {
+    const [sourceMainTerms, targetMainTerms] = [getMainTerms(source), getMainTerms(target)];
+    return sumBy([...source.values()], term => {
+      const { word, weight } = term;
+      const exactMatch = (target.get(word.stem)?.weight ?? 0) * getInformation(word);
+      const relatedMatches = (sourceMainTerms.includes(term) ? targetMainTerms : []).map(
+        other =>
+          other.weight *
+          getSimilarity(word, other.word) *
+          Math.min(getInformation(word), getInformation(other.word))
+      );
+      return weight * Math.max(exactMatch, ...relatedMatches);
+    });
+  }
+
+  function getTotalInformation(terms: Terms): number {
+    return sumBy([...terms.values()], ({ word, weight }) => weight ** 2 * getInformation(word));
+  }
+
+  return {
+    sentenceCount: sentences.length,
+    getInformation,
+    getSimilarity,
+    isGeneric,
+    hasMatch,
+    getSharedInformation,
+    getTotalInformation,
+  };
+}
+
+/** Only these are looked up in WordNet, which costs far more than comparing stems. */
+function getMainTerms(terms: Terms): Term[] {
+  const heavyTerms = [...terms.values()].filter(term => term.weight >= MIN_MAIN_TERM_WEIGHT);
+  return orderBy(heavyTerms, ['weight'], ['desc']).slice(0, MAX_MAIN_TERM_COUNT);
+}

@@ -1,0 +1,68 @@
+import type { TextRange } from '@quotepin/core';
+
+import { findSenses } from '../lexicon/wordNet';
+import { isContentWord } from '../text/contentWords';
+import type { Sentence } from '../text/sentences';
+import type { Token } from '../text/tokenizer';
+
+export interface Term {
+  word: Token;
+  /** 1 for a statement's own words, and less for those of its context. */
+  weight: number;
+}
+
+/** The words that identify an event, by stem. */
+export type Terms = Map<string, Term>;
+
+export type WeightedWords = [words: Token[], weight: number];
+
+/** The lemmas that frame a question or a hedge, and say nothing about the event. */
+const FRAME_WORDS = new Set(
+  `long time date day idea remember recall remind confirm know think guess mean happen
+  right good no. i'm i’m`.split(/\s+/)
+);
+/** Some are stop words, but they tell `the first payment` from `the last payment`. */
+const ORDER_WORDS = new Set(['first', 'second', 'third', 'fourth', 'last']);
+const PARTICLES = new Set(['up', 'down', 'out', 'off', 'back', 'away', 'around']);
+/** An object can stand between a verb and its particle: `give the keys back`. */
+const MAX_PARTICLE_DISTANCE = 3;
+
+/** Returns the words of `tokens` that can identify an event. A phrasal verb becomes one word. */
+export function getEventWords(tokens: Token[]): Token[] {
+  return tokens.flatMap((token, index): Token | Token[] => {
+    if (ORDER_WORDS.has(token.normal)) return { ...token, partOfSpeech: 'NUM' };
+    if (
+      !isContentWord(token) ||
+      ['NUM', 'ADV'].includes(token.partOfSpeech) ||
+      FRAME_WORDS.has(token.lemma)
+    )
+      return [];
+    if (token.partOfSpeech !== 'VERB') return token;
+    return joinParticle(token, tokens.slice(index + 1, index + 1 + MAX_PARTICLE_DISTANCE));
+  });
+}
+
+export function getSentenceWords(sentences: Sentence[]): Token[] {
+  return sentences.flatMap(sentence => getEventWords(sentence.tokens));
+}
+
+/** A word that occurs in several of `sources` takes its highest weight. */
+export function collectTerms(sources: WeightedWords[]): Terms {
+  const terms: Terms = new Map();
+  for (const [words, weight] of sources) {
+    for (const word of words) {
+      if (weight > (terms.get(word.stem)?.weight ?? 0)) terms.set(word.stem, { word, weight });
+    }
+  }
+  return terms;
+}
+
+export function isInRange({ offset }: Token, { start, end }: TextRange): boolean {
+  return offset >= start && offset < end;
+}
+
+function joinParticle(verb: Token, followingTokens: Token[]): Token {
+  const particle = followingTokens.find(token => PARTICLES.has(token.normal))?.normal;
+  if (!particle || findSenses(`${verb.lemma}_${particle}`).length === 0) return verb;
+  return { ...verb, lemma: `${verb.lemma}_${particle}`, stem: `${verb.stem}_${particle}` };
+}
