@@ -48,7 +48,7 @@ const importZones = [
     FEATURES,
     ['sync'],
     ['api', 'storage'],
-    ['native', 'design'],
+    ['native', 'design', 'i18n'],
   ]),
 ];
 
@@ -117,6 +117,11 @@ export default defineConfig(
         { basePath: import.meta.dirname, zones: importZones },
       ],
     },
+  },
+  {
+    // The navigators list the screens, and so sit above them.
+    files: ['apps/mobile/src/navigation/*Navigator.tsx'],
+    rules: { 'import-x/no-restricted-paths': 'off' },
   },
   {
     files: ['apps/mobile/src/**', 'packages/**', 'dev/mobile/**'],

@@ -9,9 +9,10 @@ import type {
   Subtitles,
 } from '@quotepin/contracts';
 
+import { TEST_LOGIN } from '../../dev/testLogin';
 import { waitUntil } from './waitUntil';
 
-export const TEST_PASSWORD = 'test-password-1';
+export const TEST_PASSWORD = TEST_LOGIN.password;
 
 export interface ApiResponse<Body> {
   status: number;

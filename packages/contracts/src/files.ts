@@ -17,6 +17,8 @@ export const MAX_FILE_SIZE_BYTES = 4 * 1024 ** 3;
 export const MAX_FILE_DURATION_SEC = 10 * 60 * 60;
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_TAG_LENGTH = 40;
+/** The length of the audio that `GET /files/{id}/clip` returns. */
+export const CLIP_DURATION_MS = 45_000;
 
 export const fileStatusSchema = z.enum([
   'local',
@@ -92,6 +94,14 @@ export const updateFileRequestSchema = fileDetailsSchema
 export type UpdateFileRequest = z.infer<typeof updateFileRequestSchema>;
 
 export const partParamsSchema = idParamsSchema.extend({ n: z.coerce.number().int().min(1) });
+
+export const clipQuerySchema = z.object({
+  startMs: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(MAX_FILE_DURATION_SEC * 1000),
+});
 
 export const fileResponseSchema = z.object({ file: fileSchema });
 export type FileResponse = z.infer<typeof fileResponseSchema>;

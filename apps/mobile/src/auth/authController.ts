@@ -1,0 +1,118 @@
+import { type SignInResponse, signInResponseSchema } from '@quotepin/contracts';
+import { noop } from 'es-toolkit';
+import type { TFunction } from 'i18next';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { SessionRefusal } from '../api/apiClient';
+import { postSignOut } from '../api/authApi';
+import { createHttpClient, type HttpClient } from '../api/httpClient';
+import { AppError } from '../appError';
+import type { Device } from '../native/device';
+import { createSerialExecutor } from '../serialExecutor';
+import { openSession, type Session } from '../session/openSession';
+
+export type AuthState =
+  | { status: 'loading'; error?: unknown }
+  | { status: 'signedOut' }
+  | { status: 'signedIn'; session: Session }
+  | { status: 'accountDeleted'; session: Session };
+
+export interface AuthController {
+  state: StoreApi<AuthState>;
+  device: Device;
+  /** For the routes that need no access token. */
+  http: HttpClient;
+  /** Opens the session that the keychain holds, with no request, so the app starts offline. */
+  restoreSession(): Promise<void>;
+  signIn(response: SignInResponse): Promise<void>;
+  signOut(): Promise<void>;
+  /** Closes the session and keeps its tokens. */
+  closeSession(): Promise<void>;
+}
+
+interface AuthControllerOptions {
+  device: Device;
+  serverUrl: string;
+  t: TFunction;
+  showError(error: unknown): void;
+}
+
+export function createAuthController({
+  device,
+  serverUrl,
+  t,
+  showError,
+}: AuthControllerOptions): AuthController {
+  const state = createStore<AuthState>(() => ({ status: 'loading' }));
+  const runSerially = createSerialExecutor();
+
+  async function startSession({ profile, ...tokens }: SignInResponse): Promise<void> {
+    let isRefused = false;
+    const session = await openSession({
+      device,
+      serverUrl,
+      t,
+      profile,
+      tokens,
+      saveTokens: newTokens =>
+        device.secureStore.writeSecret(JSON.stringify({ ...newTokens, profile })),
+      onSessionRefused(refusal) {
+        if (!isRefused) handleRefusal(refusal).catch(showError);
+        isRefused = true;
+      },
+    });
+    state.setState({ status: 'signedIn', session }, true);
+  }
+
+  async function endSession(nextState: AuthState): Promise<void> {
+    const currentState = state.getState();
+    state.setState(nextState, true);
+    if ('session' in currentState) await currentState.session.close();
+  }
+
+  async function forgetSession(): Promise<void> {
+    await endSession({ status: 'signedOut' });
+    await device.secureStore.deleteSecret();
+  }
+
+  async function handleRefusal(refusal: SessionRefusal): Promise<void> {
+    // Read in turn, because the refusal can arrive while the session is still opening.
+    const currentState = await runSerially(async () => state.getState());
+    if (currentState.status !== 'signedIn') return;
+    if (refusal === 'invalid_token') showError(new AppError(refusal));
+    await currentState.session.recorder.waitUntilIdle();
+    if (state.getState() !== currentState) return;
+    if (refusal === 'invalid_token') await runSerially(forgetSession);
+    else state.setState({ status: 'accountDeleted', session: currentState.session }, true);
+  }
+
+  return {
+    state,
+    device,
+    http: createHttpClient({ device, serverUrl }),
+
+    restoreSession: () =>
+      runSerially(async () => {
+        const secret = await device.secureStore.readSecret();
+        if (secret) await startSession(signInResponseSchema.parse(JSON.parse(secret)));
+        else state.setState({ status: 'signedOut' }, true);
+      }).catch((error: unknown) => state.setState({ status: 'loading', error }, true)),
+
+    signIn: response =>
+      runSerially(async () => {
+        await device.secureStore.writeSecret(JSON.stringify(response));
+        await startSession(response);
+      }),
+
+    signOut: () =>
+      runSerially(async () => {
+        const currentState = state.getState();
+        // Signing out works offline. The device then stays in the list until it is removed there.
+        if (currentState.status === 'signedIn')
+          await postSignOut(currentState.session.api).catch(noop);
+        await forgetSession();
+      }),
+
+    closeSession: () => runSerially(() => endSession({ status: 'loading' })),
+  };
+}

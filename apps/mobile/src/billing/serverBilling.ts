@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { CreateBilling } from './billing';
+
+export const createServerBilling: CreateBilling = () => ({});

@@ -1,0 +1,3 @@
+// SCAFFOLD
+export const analysis = {};
+export const analysisErrors = {};

@@ -1,0 +1,3 @@
+// SCAFFOLD
+export const review = {};
+export const reviewErrors = {};

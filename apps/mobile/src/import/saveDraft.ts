@@ -1,0 +1,36 @@
+import type { FileDetails, Subtitles } from '@quotepin/contracts';
+
+import type { Session } from '../session/openSession';
+import { type FileDraft, getSubtitleUri } from '../sync/fileDraft';
+import { uploadOperation } from '../sync/uploadOperation';
+
+interface DraftSubmission {
+  draft: FileDraft;
+  stagedPath?: string;
+  details: FileDetails;
+  subtitles?: Subtitles;
+}
+
+/** Puts the file in the Library with its final details, and queues its upload. */
+export async function saveDraft(
+  { device: { fileSystem }, queue, storage }: Session,
+  { draft, stagedPath, details, subtitles }: DraftSubmission
+): Promise<void> {
+  const file = {
+    ...draft.file,
+    ...details,
+    tag: details.tag || null,
+    speakerCount: details.speakerCount ?? null,
+  };
+  const savedDraft: FileDraft = { ...draft, file };
+  if (subtitles) {
+    savedDraft.subtitles = { format: subtitles.format, uri: getSubtitleUri(file.id) };
+    await fileSystem.writeFile(
+      storage.resolveUri(savedDraft.subtitles.uri),
+      subtitles.content,
+      'utf8'
+    );
+  }
+  if (stagedPath) await fileSystem.moveFile(stagedPath, storage.resolveUri(draft.localUri));
+  await queue.enqueue(uploadOperation, savedDraft);
+}
