@@ -1,0 +1,18 @@
+import { expect, it } from 'vitest';
+
+import { findViterbiPath } from './viterbi';
+
+function createSteps(switchPenalty: number) {
+  return [-20, 5, -20].map(secondStateLikelihood => ({
+    logLikelihoods: [0, secondStateLikelihood],
+    switchPenalty,
+  }));
+}
+
+it('switches state when the gain exceeds both penalties', () => {
+  expect(findViterbiPath(createSteps(2), 2)).toEqual([0, 1, 0]);
+});
+
+it('keeps the state when both penalties exceed the gain', () => {
+  expect(findViterbiPath(createSteps(3), 2)).toEqual([0, 0, 0]);
+});
