@@ -1,4 +1,4 @@
-import { isPersonNoun, type Word } from '../lexicon/wordSenses';
+import type { Word } from '../lexicon/wordSenses';
 import { getStem } from '../text/tokenizer';
 
 import { getComparableSizes } from './compareValues';
@@ -8,9 +8,10 @@ import { areAboutDifferentSpeakers, type ValueStatement } from './statement';
 import type { TermMatcher } from './termMatcher';
 
 /** Two accounts of one quantity differ by at most this factor. */
-const MAX_MAGNITUDE_RATIO = 50;
+const MAX_MAGNITUDE_RATIO = 20;
 /** The same, where a bare number could as well be of another kind. */
 const MAX_BARE_NUMBER_RATIO = 10;
+const MIN_NOUN_SIMILARITY = 0.65;
 const RECORDING_TIME_PATTERN = /\b(?:today|tonight|this morning|right now|so far|at the moment)\b/;
 /** `For the taxi` and `of the loan` say what a value is. Other prepositions add circumstances. */
 const DEFINING_PREPOSITIONS = ['for', 'of'];
@@ -65,10 +66,16 @@ function countSameThing(
   }
   return (
     matcher.getSimilarity(firstNoun, secondNoun) > 0 ||
-    [firstNoun, secondNoun].every(noun => noun.lemma === 'people' || isPersonNoun(noun)) ||
-    first.terms.get(secondNoun.stem)?.weight === 1 ||
-    second.terms.get(firstNoun.stem)?.weight === 1
+    namesNoun(first, secondNoun, matcher) ||
+    namesNoun(second, firstNoun, matcher)
   );
+}
+
+function namesNoun(statement: ValueStatement, noun: Word, matcher: TermMatcher): boolean {
+  const ownWords = [...statement.terms.values()]
+    .filter(term => term.weight === 1)
+    .map(term => term.word);
+  return ownWords.some(word => matcher.getSimilarity(word, noun) >= MIN_NOUN_SIMILARITY);
 }
 
 function getCountedNoun({ value }: ValueStatement): Word | undefined {
@@ -94,9 +101,10 @@ function describeEvent(
     ({ offset, partOfSpeech, normal }) =>
       offset >= value.end && partOfSpeech === 'ADP' && !DEFINING_PREPOSITIONS.includes(normal)
   );
-  const words = clauseWords
-    .filter(word => word.offset < (circumstanceStart?.offset ?? Infinity))
-    // A generic verb tells two moments apart ("came", "left"), but not two quantities ("took", "ran").
-    .filter(word => !('unit' in value) || !(matcher.isGeneric(word) || word.lemma === value.unit));
-  return { words, terms };
+  const words = clauseWords.filter(word => word.offset < (circumstanceStart?.offset ?? Infinity));
+  if (!('unit' in value)) return { words, terms };
+  // A generic verb tells two moments apart ("came", "left"), but not two quantities ("took", "ran").
+  const isGenericVerb = (word: Word): boolean =>
+    word.partOfSpeech === 'VERB' && matcher.isGeneric(word);
+  return { words: words.filter(word => !isGenericVerb(word) && word.lemma !== value.unit), terms };
 }

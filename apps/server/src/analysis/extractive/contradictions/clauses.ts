@@ -12,7 +12,7 @@ export interface Clause {
 const CLAUSE_SEPARATORS = new Set(
   ', ; : — but because although though whereas while when so if unless which'.split(' ')
 );
-const SUBJECT_PRONOUNS = new Set(['i', 'we', 'he', 'she', 'they']);
+const SUBJECT_PRONOUNS = new Set(['i', 'we', 'he', 'she', 'it', 'they']);
 const PHRASE_FINAL_TAGS = new Set(['NOUN', 'PROPN', 'NUM', 'INTJ']);
 const NEGATORS = new Set('not never no nobody nothing none neither nor cannot'.split(' '));
 /** `Not only`, `no more than` and `no wait` negate nothing. */
@@ -41,11 +41,13 @@ export function splitClauses({ tokens }: Sentence): Clause[] {
 
 function startsClause(tokens: Token[], index: number): boolean {
   const word = tokens[index]?.normal ?? '';
-  // "and" starts a clause only before a new subject: not in "parts and labor".
-  if (word === 'and') return ['PRON', 'DET'].includes(tokens[index + 1]?.partOfSpeech ?? '');
+  const previousTag = tokens[index - 1]?.partOfSpeech ?? '';
+  const nextTag = tokens[index + 1]?.partOfSpeech ?? '';
+  // "and" starts a clause in "six adults and forty children", but not in "a hundred and six".
+  if (word === 'and' && nextTag === 'NUM') return previousTag === 'NOUN';
+  if (word === 'and') return nextTag === 'PRON' || nextTag === 'DET';
   // Without punctuation, a subject that follows a complete phrase is the only sign of a new clause.
-  if (SUBJECT_PRONOUNS.has(word))
-    return PHRASE_FINAL_TAGS.has(tokens[index - 1]?.partOfSpeech ?? '');
+  if (SUBJECT_PRONOUNS.has(word)) return PHRASE_FINAL_TAGS.has(previousTag);
   return CLAUSE_SEPARATORS.has(word);
 }
 

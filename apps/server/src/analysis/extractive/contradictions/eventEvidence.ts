@@ -7,7 +7,7 @@ import type { Terms } from './terms';
 const SAME_MONTH_EVIDENCE = 0.5;
 const ASKED_VALUES_EVIDENCE = 0.45;
 /** Applies when the statements match only in the words around their clauses. */
-const CONTEXT_ONLY_FACTOR = 0.3;
+const CONTEXT_ONLY_FACTOR = 0.5;
 /** Applies when neither statement answers a question. Interviewers return to the same events. */
 const UNASKED_FACTOR = 0.6;
 

@@ -1,4 +1,4 @@
-import { orderBy, uniqBy } from 'es-toolkit';
+import { omit, orderBy, uniqBy } from 'es-toolkit';
 
 import type { AnalysisDocument, Claim } from '../../../adapters/analyzer/transcriptAnalyzer';
 import { splitTurns } from '../text/turns';
@@ -7,6 +7,7 @@ import { createConflictClaim } from './createConflictClaim';
 import { findDenials } from './findDenials';
 import { findValueConflicts } from './findValueConflicts';
 import { findPolarStatements } from './polarStatements';
+import type { Conflict, PolarStatement, ValueStatement } from './statement';
 import { createTermMatcher } from './termMatcher';
 import { findValueStatements } from './valueStatements';
 
@@ -19,13 +20,19 @@ export function findContradictions(documents: AnalysisDocument[]): Claim[] {
     ...findValueConflicts(turnsByDocument.flatMap(findValueStatements), matcher),
     ...findDenials(turns.flatMap(findPolarStatements), matcher),
   ];
-  const claims = orderBy(conflicts, ['score'], ['desc']).map(createConflictClaim);
-  return uniqBy(claims, getClaimKey);
+  return uniqBy(orderBy(conflicts, ['score'], ['desc']), getConflictKey).map(createConflictClaim);
 }
 
-function getClaimKey({ references, contradiction }: Claim): string {
-  const citations = references.map(
-    ({ segmentId, quote }) => `${segmentId} ${contradiction?.kind === 'denial' ? '' : quote}`
-  );
-  return [contradiction?.kind, ...citations.sort()].join('\n');
+function getConflictKey({ statements }: Conflict<ValueStatement | PolarStatement>): string {
+  return statements.map(getStatementKey).sort().join();
+}
+
+/** A speaker who repeats a value, or denies one statement twice in a turn, adds no finding. */
+function getStatementKey(statement: ValueStatement | PolarStatement): string | undefined {
+  const { turn, sentence } = statement;
+  if ('value' in statement) {
+    const meaning = omit(statement.value, ['start', 'end', 'text', 'hedge', 'precision']);
+    return JSON.stringify([sentence.document.fileId, turn.speaker, meaning]);
+  }
+  return (statement.isNegative ? turn.sentences[0] : sentence)?.parts[0]?.segment.id;
 }

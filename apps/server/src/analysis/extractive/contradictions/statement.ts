@@ -6,6 +6,7 @@ import type { Token } from '../text/tokenizer';
 import type { Turn } from '../text/turns';
 import type { Value } from '../values/value';
 
+import type { Proposition } from './propositions';
 import type { Terms } from './terms';
 
 export interface Statement {
@@ -29,10 +30,8 @@ export interface ValueStatement extends Statement {
 /** States that something is or is not the case. */
 export interface PolarStatement extends Statement {
   isNegative: boolean;
-  /** What is affirmed or denied: the verb, or else the clause's last word. */
-  predicate: Token;
-  /** The sentence that holds `predicate`. For a bare yes or no, it is the question. */
-  propositionSentence: Sentence;
+  /** For a bare yes or no, it is the question's. */
+  proposition: Proposition;
 }
 
 export interface Conflict<T extends Statement> {

@@ -1,6 +1,6 @@
 import { memoize, orderBy, sumBy } from 'es-toolkit';
 
-import { getRarity, type Word } from '../lexicon/wordSenses';
+import { getRarity, isPersonNoun, type Word } from '../lexicon/wordSenses';
 import { createSimilarityMeasure } from '../lexicon/wordSimilarity';
 import type { Sentence } from '../text/sentences';
 
@@ -27,6 +27,7 @@ const MIN_MAIN_TERM_WEIGHT = 0.5;
 const MAX_MAIN_TERM_COUNT = 8;
 const MIN_SIMILARITY = 0.4;
 const MIN_MATCH_STRENGTH = 0.55;
+const PEOPLE_SIMILARITY = 0.8;
 const MAX_GENERIC_SIMILARITY = 0.6;
 const MAX_GENERIC_RARITY = 0.5;
 
@@ -50,8 +51,10 @@ export function createTermMatcher(sentences: Sentence[]): TermMatcher {
 
   function getSimilarity(firstWord: Word, secondWord: Word): number {
     if (firstWord.stem === secondWord.stem) return 1;
+    // WordNet relates "first" to "second", but they name different events.
     if (firstWord.partOfSpeech === 'NUM' && secondWord.partOfSpeech === 'NUM') return 0;
     const [first, second] = [internWord(firstWord), internWord(secondWord)];
+    if (isKindOfPeople(first, second) || isKindOfPeople(second, first)) return PEOPLE_SIMILARITY;
     const similarity = Math.max(measureSimilarity(first, second), measureSimilarity(second, first));
     if (similarity < MIN_SIMILARITY) return 0;
     return isGeneric(first) || isGeneric(second)
@@ -74,10 +77,11 @@ export function createTermMatcher(sentences: Sentence[]): TermMatcher {
     return sumBy([...source.values()], term => {
       const { word, weight } = term;
       const exactMatch = (target.get(word.stem)?.weight ?? 0) * getInformation(word);
+      // Squaring keeps a loosely related word from counting nearly as much as a synonym.
       const relatedMatches = (sourceMainTerms.includes(term) ? targetMainTerms : []).map(
         other =>
           other.weight *
-          getSimilarity(word, other.word) *
+          getSimilarity(word, other.word) ** 2 *
           Math.min(getInformation(word), getInformation(other.word))
       );
       return weight * Math.max(exactMatch, ...relatedMatches);
@@ -97,6 +101,11 @@ export function createTermMatcher(sentences: Sentence[]): TermMatcher {
     getSharedInformation,
     getTotalInformation,
   };
+}
+
+/** WordNet files `people` as a group, not as the plural of `person`. */
+function isKindOfPeople(word: Word, category: Word): boolean {
+  return category.lemma === 'people' && word.partOfSpeech === 'NOUN' && isPersonNoun(word);
 }
 
 /** Only these are looked up in WordNet, which costs far more than comparing stems. */

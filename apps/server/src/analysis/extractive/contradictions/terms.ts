@@ -23,23 +23,17 @@ const FRAME_WORDS = new Set(
 );
 /** Some are stop words, but they tell `the first payment` from `the last payment`. */
 const ORDER_WORDS = new Set(['first', 'second', 'third', 'fourth', 'last']);
+const FUNCTION_WORD_TAGS = new Set(['AUX', 'ADP']);
+const ARTICLES = new Set(['the', 'a']);
 const PARTICLES = new Set(['up', 'down', 'out', 'off', 'back', 'away', 'around']);
 /** An object can stand between a verb and its particle: `give the keys back`. */
 const MAX_PARTICLE_DISTANCE = 3;
 
 /** Returns the words of `tokens` that can identify an event. A phrasal verb becomes one word. */
 export function getEventWords(tokens: Token[]): Token[] {
-  return tokens.flatMap((token, index): Token | Token[] => {
-    if (ORDER_WORDS.has(token.normal)) return { ...token, partOfSpeech: 'NUM' };
-    if (
-      !isContentWord(token) ||
-      ['NUM', 'ADV'].includes(token.partOfSpeech) ||
-      FRAME_WORDS.has(token.lemma)
-    )
-      return [];
-    if (token.partOfSpeech !== 'VERB') return token;
-    return joinParticle(token, tokens.slice(index + 1, index + 1 + MAX_PARTICLE_DISTANCE));
-  });
+  return tokens
+    .map((token, index) => readEventWord(token, index, tokens))
+    .filter(word => word !== undefined);
 }
 
 export function getSentenceWords(sentences: Sentence[]): Token[] {
@@ -59,6 +53,26 @@ export function collectTerms(sources: WeightedWords[]): Terms {
 
 export function isInRange({ offset }: Token, { start, end }: TextRange): boolean {
   return offset >= start && offset < end;
+}
+
+function readEventWord(token: Token, index: number, tokens: Token[]): Token | undefined {
+  if (FRAME_WORDS.has(token.lemma)) return undefined;
+  if (ORDER_WORDS.has(token.normal)) return { ...token, partOfSpeech: 'NUM' };
+  // The tagger misreads nouns that are also function words: "the will", "a can".
+  if (FUNCTION_WORD_TAGS.has(token.partOfSpeech) && followsArticle(tokens, index))
+    return { ...token, partOfSpeech: 'NOUN' };
+  if (!isContentWord(token) || token.partOfSpeech === 'NUM' || token.partOfSpeech === 'ADV')
+    return undefined;
+  if (token.partOfSpeech !== 'VERB') return token;
+  return joinParticle(token, tokens.slice(index + 1, index + 1 + MAX_PARTICLE_DISTANCE));
+}
+
+function followsArticle(tokens: Token[], index: number): boolean {
+  const distance =
+    tokens[index - 1]?.partOfSpeech === 'ADJ' && tokens[index + 1]?.partOfSpeech === 'PUNCT'
+      ? 2
+      : 1;
+  return ARTICLES.has(tokens[index - distance]?.normal ?? '');
 }
 
 function joinParticle(verb: Token, followingTokens: Token[]): Token {

@@ -1,0 +1,97 @@
+import { isPersonNoun } from '../lexicon/wordSenses';
+import type { Token } from '../text/tokenizer';
+import { extractValues } from '../values/extractValues';
+
+import { compareValues } from './compareValues';
+import { haveContrast } from './haveContrast';
+import type { Proposition } from './propositions';
+import { areAboutDifferentSpeakers, type PolarStatement } from './statement';
+import type { TermMatcher } from './termMatcher';
+import { collectTerms } from './terms';
+
+/** The share of the denied information that the other statement must affirm. */
+const MIN_COVERAGE = 0.45;
+/** WordNet does not relate these, though each can report the same remark. */
+const SPEECH_VERBS = new Set('say tell ask mention inform notify advise warn'.split(' '));
+const FUTURE_PATTERN = /\b(?:(?<!\b(?:the|a|his|her|new) )will|going to|gonna)\b/;
+
+/** Returns the evidence, in nats, that `affirmation` states what `denial` denies. */
+export function getDenialEvidence(
+  denial: PolarStatement,
+  affirmation: PolarStatement,
+  matcher: TermMatcher
+): number {
+  const deniedWords = getDeniedWords(denial, affirmation);
+  const deniedTerms = collectTerms([[deniedWords, 1]]);
+  const isAffirmed =
+    affirmsPredicate(denial.proposition, affirmation.proposition, matcher) &&
+    matcher.getSharedInformation(deniedTerms, affirmation.terms) >=
+      MIN_COVERAGE * matcher.getTotalInformation(deniedTerms) &&
+    hasSameParticipants(deniedWords, denial, affirmation, matcher) &&
+    canBeSameOccasion(denial.proposition, affirmation.proposition);
+  return isAffirmed ? matcher.getSharedInformation(denial.terms, affirmation.terms) : 0;
+}
+
+/** Leaves out the words for which the affirmation has a pronoun: an agent, or its own speaker. */
+function getDeniedWords({ proposition }: PolarStatement, affirmation: PolarStatement): Token[] {
+  const agentWords = affirmation.proposition.subjectPronoun ? proposition.agentWords : [];
+  const speakerNames = affirmation.turn.speaker.toLowerCase().split(' ');
+  return proposition.words.filter(
+    word => !agentWords.includes(word) && !speakerNames.includes(word.normal)
+  );
+}
+
+function affirmsPredicate(
+  { predicate, sentence }: Proposition,
+  { words }: Proposition,
+  matcher: TermMatcher
+): boolean {
+  if (SPEECH_VERBS.has(predicate.lemma)) return words.some(word => SPEECH_VERBS.has(word.lemma));
+  // "Did you use the phone?" asks about the phone, whichever verb the other speaker chooses.
+  if (sentence.isQuestion && matcher.isGeneric(predicate)) return true;
+  return words.some(word => matcher.getSimilarity(predicate, word) > 0);
+}
+
+function hasSameParticipants(
+  deniedWords: Token[],
+  denial: PolarStatement,
+  affirmation: PolarStatement,
+  matcher: TermMatcher
+): boolean {
+  const words = deniedWords.filter(word => word !== denial.proposition.predicate);
+  const affirmedWords = affirmation.proposition.words.filter(
+    word => word !== affirmation.proposition.predicate
+  );
+  return (
+    !areAboutDifferentSpeakers(denial, affirmation) &&
+    (words.length === 0
+      ? isAboutPerson(affirmation.proposition)
+      : words.some(word => matcher.hasMatch(word, affirmation.terms))) &&
+    !haveContrast(
+      { words, terms: denial.terms },
+      { words: affirmedWords, terms: affirmation.terms },
+      matcher
+    )
+  );
+}
+
+function isAboutPerson({ subjectPronoun, words }: Proposition): boolean {
+  return (
+    subjectPronoun !== undefined ||
+    words.some(word => word.partOfSpeech === 'PROPN' || isPersonNoun(word))
+  );
+}
+
+/** `I was not there on Monday` denies neither `He was there on Friday` nor `He will be there`. */
+function canBeSameOccasion(
+  { sentence: first }: Proposition,
+  { sentence: second }: Proposition
+): boolean {
+  if (FUTURE_PATTERN.test(first.normalText) !== FUTURE_PATTERN.test(second.normalText))
+    return false;
+  const secondValues = extractValues(second);
+  return extractValues(first).every(firstValue => {
+    const results = secondValues.map(value => compareValues(firstValue, value));
+    return results.includes('equal') || !results.includes('different');
+  });
+}
