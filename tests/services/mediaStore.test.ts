@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -10,6 +10,7 @@ import { createMediaStore } from '../../apps/server/src/adapters/media-store/cre
 import { mediaStoreSettingsSchema } from '../../apps/server/src/adapters/media-store/settings';
 import { registerMediaStoreContract } from '../support/mediaStoreContract';
 import { startSeaweedFs } from '../support/startSeaweedFs';
+import { startTestServer } from '../support/testServer';
 
 const { SEAWEEDFS_PATH } = process.env;
 
@@ -25,12 +26,13 @@ describe('the directory store', async () => {
 });
 
 describe.skipIf(!SEAWEEDFS_PATH)('the S3 store on SeaweedFS (needs SEAWEEDFS_PATH)', () => {
-  let store, client, Bucket;
+  let variables, store, client, Bucket;
   beforeAll(async () => {
     const seaweedFs = await startSeaweedFs(SEAWEEDFS_PATH);
-    store = createStore(seaweedFs.variables);
+    variables = seaweedFs.variables;
+    store = createStore(variables);
     client = seaweedFs.client;
-    Bucket = seaweedFs.variables.S3_BUCKET;
+    Bucket = variables.S3_BUCKET;
     return seaweedFs.stop;
   });
 
@@ -47,6 +49,18 @@ describe.skipIf(!SEAWEEDFS_PATH)('the S3 store on SeaweedFS (needs SEAWEEDFS_PAT
       await client.putObject({ Bucket, Key: `many/${index}`, Body: 'audio' });
     await store.deleteObjects('many/');
     expect((await client.listObjectsV2({ Bucket, Prefix: 'many/' })).Contents).toBeUndefined();
+  });
+
+  test('an upload is transcribed from the bucket', async ({ onTestFinished }) => {
+    const server = await startTestServer({ environment: variables });
+    onTestFinished(server.stop);
+    const user = await server.signIn();
+    const audio = await readFile(new URL('../fixtures/contract-sentence.flac', import.meta.url));
+    const file = await user.uploadFile(audio);
+    expect(await user.waitForTranscription(file.id)).toMatchObject({ status: 'ready' });
+    expect(await client.headObject({ Bucket, Key: file.storageKey })).toMatchObject({
+      ContentLength: audio.length,
+    });
   });
 
   test('readObjectByPath deletes its local copy', async () => {

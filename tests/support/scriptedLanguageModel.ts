@@ -6,7 +6,6 @@ import type {
 } from '../../apps/server/src/adapters/analyzer/transcriptAnalyzer';
 import { languageModelSettingsSchema } from '../../apps/server/src/adapters/language-model/settings';
 import { createTranscriptAnalyzer } from '../../apps/server/src/analysis/createTranscriptAnalyzer';
-
 import { startScriptedServer } from './scriptedServer';
 
 interface ModelSegment {

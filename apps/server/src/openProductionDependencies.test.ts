@@ -1,7 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
 
 import { createTemporaryEnvironment } from '../../../dev/server/temporaryEnvironment';
-
 import { openProductionDependencies } from './openProductionDependencies';
 import { ConfigError } from './parseSettings';
 

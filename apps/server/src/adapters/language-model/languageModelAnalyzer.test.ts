@@ -5,7 +5,6 @@ import {
   citeSegment,
   startScriptedLanguageModel,
 } from '../../../../../tests/support/scriptedLanguageModel';
-
 import { FACT_INSTRUCTIONS, QUESTION_INSTRUCTION } from './instructions';
 
 const task = { mode: 'question', prompt: 'When was it signed?' };

@@ -7,7 +7,6 @@ import type {
   ClaimSection,
   TranscriptAnalyzer,
 } from '../analyzer/transcriptAnalyzer';
-
 import { FACT_INSTRUCTIONS, QUESTION_INSTRUCTION } from './instructions';
 import { createPassages, type Passage } from './passages';
 import { requestAllClaims, requestBestClaims } from './requestClaims';

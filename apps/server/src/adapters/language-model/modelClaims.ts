@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import type { Claim } from '../analyzer/transcriptAnalyzer';
-
 import type { Passage } from './passages';
 
 /** Citation markers such as `[1]` and `[s12, s13]`, which models add by habit. */

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import type { Claim } from '../analyzer/transcriptAnalyzer';
-
 import { getMaxBatchBytes, requestInBatches, splitConsecutively } from './batches';
 import { SYSTEM_MESSAGE } from './instructions';
 import { convertModelClaim, createModelClaimSchema } from './modelClaims';

@@ -6,7 +6,6 @@ import {
   createFillerTurns,
   startScriptedLanguageModel,
 } from '../../../../../tests/support/scriptedLanguageModel';
-
 import { CONTRADICTION_INSTRUCTION } from './instructions';
 
 const SMALL_CONTEXT = { LLM_CONTEXT_TOKENS: '2048' };

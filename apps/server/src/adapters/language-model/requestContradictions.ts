@@ -4,7 +4,6 @@ import { isEqual, uniqBy, uniqWith, words } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { AnalysisSegment, Claim, ClaimReference } from '../analyzer/transcriptAnalyzer';
-
 import { getMaxBatchBytes, requestInBatches, splitPairwise } from './batches';
 import {
   COMPARABLE_STATEMENT_INSTRUCTION,

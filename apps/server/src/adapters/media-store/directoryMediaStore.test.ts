@@ -5,7 +5,6 @@ import { join } from 'node:path';
 import { afterAll } from 'vitest';
 
 import { registerMediaStoreContract } from '../../../../../tests/support/mediaStoreContract';
-
 import { createDirectoryMediaStore } from './directoryMediaStore';
 
 const directory = await mkdtemp(join(tmpdir(), 'quotepin-media-'));

@@ -5,7 +5,6 @@ import { dirname, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 import { LoggableError } from '../../logger';
-
 import { hashStream } from './hashStream';
 import type { MediaStore } from './mediaStore';
 

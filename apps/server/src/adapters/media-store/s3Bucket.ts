@@ -5,7 +5,6 @@ import { Upload } from '@aws-sdk/lib-storage';
 import { forEachAsync } from 'es-toolkit';
 
 import { ConfigError } from '../../parseSettings';
-
 import type { ByteRange } from './mediaStore';
 import type { MediaStoreSettings } from './settings';
 

@@ -2,7 +2,6 @@ import type { TextRange } from '@quotepin/core';
 import { clamp } from 'es-toolkit';
 
 import type { RecognizedWord } from '../speechRecognizer';
-
 import { type AlignedToken, alignTokens } from './alignTokens';
 import { removeRepetitionLoops } from './removeRepetitionLoops';
 import type { WhisperSegment, WhisperToken, WhisperTranscription } from './requestTranscription';

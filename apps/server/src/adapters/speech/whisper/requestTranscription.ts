@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { LoggableError } from '../../../logger';
 import { parseJson, postServiceRequest, type Service } from '../../serviceRequest';
 import type { RecognitionOptions } from '../speechRecognizer';
-
 import { encodeWav } from './encodeWav';
 import { getWhisperLanguageCode } from './languages';
 

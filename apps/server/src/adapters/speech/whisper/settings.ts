@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { serviceTimeoutSchema, serviceUrlSchema } from '../../serviceRequest';
-
 import { WHISPER_LANGUAGES } from './languages';
 
 export const whisperSettingsSchema = z.object({

@@ -5,7 +5,6 @@ import { expect, onTestFinished, test } from 'vitest';
 import { stallResponse, startScriptedServer } from '../../../../../../tests/support/scriptedServer';
 import { LoggableError } from '../../../logger';
 import { SAMPLE_RATE_HZ } from '../speechRecognizer';
-
 import { whisperSettingsSchema } from './settings';
 import { createWhisperRecognizer } from './whisperRecognizer';
 

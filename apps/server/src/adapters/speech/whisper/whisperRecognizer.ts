@@ -1,6 +1,5 @@
 import { ConfigError } from '../../../parseSettings';
 import { SAMPLE_RATE_HZ, type SpeechRecognizer } from '../speechRecognizer';
-
 import { extractWords } from './extractWords';
 import { requestTranscription, type WhisperServer } from './requestTranscription';
 import type { WhisperSettings } from './settings';
