@@ -1,19 +1,43 @@
 CREATE TABLE "analyses" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
-	"change_sequence" bigint NOT NULL
+	"change_sequence" bigint NOT NULL,
+	"mode" text NOT NULL,
+	"template_id" text,
+	"template_name" text,
+	"template_sections" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"prompt" text NOT NULL,
+	"topic" text NOT NULL,
+	"file_ids" uuid[] NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"result_text" text DEFAULT '' NOT NULL,
+	"sections" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"coverage" jsonb,
+	"has_purged_source" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "citations" (
-	"id" uuid PRIMARY KEY NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
-	"change_sequence" bigint NOT NULL
+	"change_sequence" bigint NOT NULL,
+	"file_id" uuid NOT NULL,
+	"analysis_id" uuid NOT NULL,
+	"marker" integer NOT NULL,
+	"segment_id" uuid NOT NULL,
+	"transcript_version" integer NOT NULL,
+	"speaker" text NOT NULL,
+	"start_ms" integer NOT NULL,
+	"end_ms" integer NOT NULL,
+	"quote" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "bookmarks" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
-	"change_sequence" bigint NOT NULL
+	"change_sequence" bigint NOT NULL,
+	"file_id" uuid NOT NULL,
+	"time_ms" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "email_codes" (
@@ -174,7 +198,12 @@ CREATE TABLE "tombstones" (
 CREATE TABLE "templates" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
-	"change_sequence" bigint NOT NULL
+	"change_sequence" bigint NOT NULL,
+	"field" text NOT NULL,
+	"name" text NOT NULL,
+	"description" text NOT NULL,
+	"prompt" text NOT NULL,
+	"sections" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "transcription_chunks" (
@@ -248,7 +277,10 @@ CREATE TABLE "minute_charges" (
 --> statement-breakpoint
 ALTER TABLE "analyses" ADD CONSTRAINT "analyses_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "citations" ADD CONSTRAINT "citations_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "citations" ADD CONSTRAINT "citations_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "citations" ADD CONSTRAINT "citations_analysis_id_analyses_id_fk" FOREIGN KEY ("analysis_id") REFERENCES "public"."analyses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_codes" ADD CONSTRAINT "email_codes_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -275,7 +307,10 @@ ALTER TABLE "analysis_charges" ADD CONSTRAINT "analysis_charges_owner_id_profile
 ALTER TABLE "minute_charges" ADD CONSTRAINT "minute_charges_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "analyses_owner_id_change_sequence_id_index" ON "analyses" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
 CREATE INDEX "citations_owner_id_change_sequence_id_index" ON "citations" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "citations_analysis_id_index" ON "citations" USING btree ("analysis_id");--> statement-breakpoint
+CREATE INDEX "citations_file_id_index" ON "citations" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "bookmarks_owner_id_change_sequence_id_index" ON "bookmarks" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "bookmarks_file_id_index" ON "bookmarks" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "identities_owner_id_index" ON "identities" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "devices_owner_id_index" ON "devices" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "files_owner_id_change_sequence_id_index" ON "files" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint

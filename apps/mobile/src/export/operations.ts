@@ -1,2 +1,14 @@
-// SCAFFOLD
-export {};
+import { postExport } from '../api/exportApi';
+import type { QueueOperation } from '../sync/queueOperation';
+
+/** Reports an export to the audit log. It is queued because an export also works offline. */
+export const recordExportOperation: QueueOperation<{ fileId: string }> = {
+  entity: 'export',
+  op: 'upsert',
+  getTarget: ({ fileId }) => ({ entityId: fileId, orderingKey: fileId }),
+  applyLocally: () => Promise.resolve(),
+  async send({ api, mutationId, signal }, { fileId }) {
+    await postExport(api, fileId, mutationId, signal);
+    return {};
+  },
+};
