@@ -45,15 +45,12 @@ export const accountSchema = z.object({
 });
 export type Account = z.infer<typeof accountSchema>;
 
-export const displayNameSchema = textSchema.trim().min(1).max(MAX_DISPLAY_NAME_LENGTH);
+const vocabularyTermSchema = textSchema.trim().min(1).max(MAX_VOCABULARY_TERM_LENGTH);
 
-export const vocabularySchema = z
-  .array(textSchema.trim().min(1).max(MAX_VOCABULARY_TERM_LENGTH))
-  .max(MAX_VOCABULARY_TERM_COUNT);
-
-export const updateAccountRequestSchema = z
-  .object({ displayName: displayNameSchema, vocabulary: vocabularySchema })
-  .partial();
+export const updateAccountRequestSchema = z.object({
+  displayName: textSchema.trim().min(1).max(MAX_DISPLAY_NAME_LENGTH).optional(),
+  vocabulary: z.array(vocabularyTermSchema).max(MAX_VOCABULARY_TERM_COUNT).optional(),
+});
 export type UpdateAccountRequest = z.infer<typeof updateAccountRequestSchema>;
 
 export const signedInDeviceSchema = z.object({

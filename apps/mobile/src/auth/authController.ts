@@ -3,8 +3,9 @@ import { noop } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { deleteAccount } from '../api/accountApi';
 import type { SessionRefusal } from '../api/apiClient';
-import { postSignOut } from '../api/authApi';
+import { type Credentials, postSignIn, postSignOut, type SignInRoute } from '../api/authApi';
 import { createHttpClient, type HttpClient } from '../api/httpClient';
 import { AppError } from '../appError';
 import type { Device } from '../native/device';
@@ -24,8 +25,13 @@ export interface AuthController {
   http: HttpClient;
   /** Opens the session that the keychain holds, with no request, so the app starts offline. */
   restoreSession(): Promise<void>;
-  signIn(response: SignInResponse): Promise<void>;
+  signIn<Route extends SignInRoute>(route: Route, credentials: Credentials<Route>): Promise<void>;
+  /** Keeps the Profile's data on this device for its next sign-in. */
   signOut(): Promise<void>;
+  /** Deletes the account on the server, then erases the session. */
+  deleteAccount(confirmationEmail: string): Promise<void>;
+  /** Signs out, and deletes all of the Profile's data from this device. */
+  eraseSession(): Promise<void>;
   /** Closes the session and keeps its tokens. */
   closeSession(): Promise<void>;
 }
@@ -44,6 +50,7 @@ export function createAuthController({
   showError,
 }: AuthControllerOptions): AuthController {
   const state = createStore<AuthState>(() => ({ status: 'loading' }));
+  const http = createHttpClient({ device, serverUrl });
   const runSerially = createSerialExecutor();
 
   async function startSession({ profile, ...tokens }: SignInResponse): Promise<void> {
@@ -75,6 +82,14 @@ export function createAuthController({
     await device.secureStore.deleteSecret();
   }
 
+  async function eraseSession(): Promise<void> {
+    const currentState = state.getState();
+    await endSession({ status: 'signedOut' });
+    if ('session' in currentState) await currentState.session.storage.deleteAll();
+    // Deleted last: after a kill, the tokens get `account_deleted` again and the erasure resumes.
+    await device.secureStore.deleteSecret();
+  }
+
   async function handleRefusal(refusal: SessionRefusal): Promise<void> {
     // Read in turn, because the refusal can arrive while the session is still opening.
     const currentState = await runSerially(async () => state.getState());
@@ -89,7 +104,7 @@ export function createAuthController({
   return {
     state,
     device,
-    http: createHttpClient({ device, serverUrl }),
+    http,
 
     restoreSession: () =>
       runSerially(async () => {
@@ -98,8 +113,12 @@ export function createAuthController({
         else state.setState({ status: 'signedOut' }, true);
       }).catch((error: unknown) => state.setState({ status: 'loading', error }, true)),
 
-    signIn: response =>
+    signIn: (route, credentials) =>
       runSerially(async () => {
+        // A second submission, from the keyboard or another button, must not open a second session.
+        if (state.getState().status !== 'signedOut') return;
+        const deviceName = await device.deviceInfo.getDeviceName();
+        const response = await postSignIn(http, route, credentials, deviceName);
         await device.secureStore.writeSecret(JSON.stringify(response));
         await startSession(response);
       }),
@@ -112,6 +131,16 @@ export function createAuthController({
           await postSignOut(currentState.session.api).catch(noop);
         await forgetSession();
       }),
+
+    deleteAccount: confirmationEmail =>
+      runSerially(async () => {
+        const currentState = state.getState();
+        if (currentState.status !== 'signedIn') throw new AppError('invalid_token');
+        await deleteAccount(currentState.session.api, confirmationEmail);
+        await eraseSession();
+      }),
+
+    eraseSession: () => runSerially(eraseSession),
 
     closeSession: () => runSerially(() => endSession({ status: 'loading' })),
   };

@@ -3,12 +3,58 @@ export const auth = {
   email: 'Email',
   emailInvalid: 'Enter your email address.',
   password: 'Password',
+  passwordHint: 'New here? Choose one of at least 8 characters.',
   passwordInvalid: 'Use at least 8 characters.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  forgotPassword: 'Forgot password?',
   signIn: 'Sign in',
+  otherMethods: 'or',
+  signInWithOrganization: 'Sign in with your organization',
+  organizationTitle: 'Organization sign-in',
+  organizationMessage:
+    'An organization’s members sign in on its own page, not with a Quotepin password.',
+  workEmail: 'Work email',
+  continue: 'Continue',
+  newAccountTitle: 'Create a new account?',
+  newAccountMessage:
+    'No account uses {{email}} yet. Check the spelling: whoever receives mail at this address can reset the password.',
+  createAccount: 'Create account',
+  code: 'Code',
+  codeHint: 'The code has 8 digits and works for 15 minutes.',
+  codeInvalid: 'Enter the 8 digits from the email.',
+  sendCode: 'Send code',
+  sendingCode: 'Sending a code to your email…',
+  resendCode: 'Send a new code',
+  codeResent: 'A new code is on its way.',
+  resetTitle: 'Reset password',
+  resetIntro: 'Enter your account’s email, and we will send a code to it.',
+  resetCodeSent: 'If {{email}} has an account, a code is on its way.',
+  newPassword: 'New password',
+  newPasswordHint: 'At least 8 characters. Your other devices will be signed out.',
+  savePassword: 'Save and sign in',
+  unverified: 'Verify your email, so that every way of signing in opens this account.',
+  verify: 'Verify',
+  verifyTitle: 'Verify your email',
+  verifyCodeSent: 'Enter the code that we sent to {{email}}.',
+  verifyEmail: 'Verify email',
+  verified: 'Your email is verified.',
 };
 
 export const authErrors = {
   invalid_credentials: 'That password does not match this email.',
   invalid_token:
     'You were signed out. Your recordings and edits are kept on this phone until you sign in again.',
+  invalid_code: 'That code is wrong or has expired. Check it, or send a new one.',
+  invalid_identity_token:
+    'That sign-in could not be verified. Check that you chose the right account, and try again.',
+  identity_provider_unavailable: 'The sign-in provider cannot be reached. Try again in a moment.',
+  mail_unavailable: 'The email could not be sent. Try again, or tell the server’s operator.',
+  method_not_configured: 'This server does not offer that. Ask its operator.',
+  organization_sign_in_required:
+    'This email belongs to an organization. Choose “Sign in with your organization”.',
+  organization_not_found: 'No organization uses this email’s domain. Check the address.',
+  email_in_use:
+    'Another account has already verified this email. You can keep using this one with its password.',
+  account_deleted: 'This account has been deleted.',
 };
