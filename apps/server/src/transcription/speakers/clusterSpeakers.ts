@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 import { dropRepeatedWindows } from './repeatedAudio';
 import { labelWords, refitModels } from './resegmentation';
 import { fitSpeakerModels } from './speakerModel';
-import { clusterWindows } from './spectralClustering';
+import { clusterWindows, hasEnoughSpeech } from './spectralClustering';
 import {
   iterateWords,
   listFrames,
@@ -27,8 +27,10 @@ function restoreMissingSpeakers(labels: number[], clusters: WordWindow[][]): num
 
 function labelRecording(chunks: VoiceChunk[], speakerCount: number | null): number[] {
   const windows = dropRepeatedWindows(sampleWindows(chunks));
-  const clusters = clusterWindows(windows, speakerCount);
-  if (clusters.length === 1) return chunks.flatMap(chunk => chunk.words.map(() => 0));
+  const clusters = clusterWindows(windows, speakerCount).filter(
+    cluster => speakerCount !== null || hasEnoughSpeech(cluster)
+  );
+  if (clusters.length <= 1) return chunks.flatMap(chunk => chunk.words.map(() => 0));
 
   const initialModels = fitSpeakerModels(clusters.map(listFrames));
   const labels = labelWords(iterateWords(chunks), refitModels(initialModels, windows));

@@ -4,7 +4,7 @@ import { chunk, difference, intersection, maxBy } from 'es-toolkit';
 import type { Mfcc } from './mfcc';
 import { dropRepeatedWindows } from './repeatedAudio';
 import { fitSpeakerModels, getLogLikelihood } from './speakerModel';
-import { clusterWindows } from './spectralClustering';
+import { clusterWindows, hasEnoughSpeech } from './spectralClustering';
 import {
   listFrames,
   MIN_WINDOW_FRAME_COUNT,
@@ -37,10 +37,11 @@ function findNewSpeakerCluster(
 ): SpeechWindow[] | undefined {
   if (newWindows.length === 0 || history.length === MAX_SPEAKER_COUNT) return undefined;
   const clusters = clusterWindows([...history.flat(), ...newWindows], null);
-  const findMainCluster = (windows: SpeechWindow[]): SpeechWindow[] | undefined =>
-    maxBy(clusters, cluster => listFrames(intersection(cluster, windows)).length);
+  const findMainCluster = (windows: SpeechWindow[]): SpeechWindow[] =>
+    maxBy(clusters, cluster => listFrames(intersection(cluster, windows)).length) ?? [];
   const mainCluster = findMainCluster(newWindows);
-  return history.map(findMainCluster).includes(mainCluster) ? undefined : mainCluster;
+  const isKnownSpeaker = history.map(findMainCluster).includes(mainCluster);
+  return !isKnownSpeaker && hasEnoughSpeech(mainCluster) ? mainCluster : undefined;
 }
 
 function findMostLikelySpeaker(history: History, frames: Mfcc[]): number {

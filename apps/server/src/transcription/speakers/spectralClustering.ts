@@ -11,6 +11,8 @@ const REFERENCE_THRESHOLD = 0.42;
 const REFERENCE_FRAME_COUNT = 250;
 /** More frames give nearer neighbors, which raises the eigenvalues within one speaker too. */
 const THRESHOLD_INCREASE_PER_DOUBLING = 0.03;
+/** A smaller cluster is more often a repeated word or a cough than a person. */
+const MIN_SPEAKER_FRAME_COUNT = 64;
 
 /** Divides each entry by the square roots of its row's and its column's sums. */
 function normalizeAffinity(affinity: Matrix): Matrix {
@@ -39,6 +41,10 @@ function embedWindows(eigenvectors: Matrix, dimensionCount: number): number[][] 
     const norm = Math.hypot(...coordinates) || 1;
     return coordinates.map(coordinate => coordinate / norm);
   });
+}
+
+export function hasEnoughSpeech(cluster: SpeechWindow[]): boolean {
+  return listFrames(cluster).length >= MIN_SPEAKER_FRAME_COUNT;
 }
 
 /** Groups `windows` by speaker. A null `speakerCount` is estimated. */
