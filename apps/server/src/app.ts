@@ -19,6 +19,7 @@ import { requireSession } from './http/session';
 import { auditRequests } from './organizations/auditRequests';
 import { registerOrganizationRoutes } from './organizations/routes';
 import { registerPlaybackRoutes } from './playback/routes';
+import { registerPurgeRoutes } from './purge/routes';
 import { registerReviewOrderRoutes } from './review-orders/routes';
 import { registerSearchRoutes } from './search/routes';
 import { registerSubtitleRoutes } from './subtitles/routes';
@@ -49,6 +50,7 @@ export function createApp(dependencies: Dependencies, shutdownSignal: AbortSigna
   registerBillingRoutes(app, dependencies);
   registerUploadRoutes(app, dependencies);
   registerFileRoutes(app, dependencies);
+  registerPurgeRoutes(app, dependencies);
   registerPlaybackRoutes(app, dependencies);
   registerBookmarkRoutes(app, dependencies);
   registerTranscriptionRoutes(app, dependencies);

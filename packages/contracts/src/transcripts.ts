@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dateTimeSchema, idSchema, syncedEntitySchema } from './common';
+import { dateTimeSchema, idSchema, syncedEntitySchema, textSchema } from './common';
 
 export const TRANSCRIPT_ERROR_STATUSES = { transcript_not_ready: 409 } as const;
 
@@ -49,3 +49,40 @@ export const transcriptResponseSchema = z.object({
   segments: z.array(segmentSchema),
 });
 export type TranscriptResponse = z.infer<typeof transcriptResponseSchema>;
+
+export const MAX_SEGMENT_TEXT_LENGTH = 20_000;
+export const MAX_SPEAKER_NAME_LENGTH = 80;
+export const MAX_ASSIGNED_SEGMENT_COUNT = 20_000;
+
+export const speakerNameSchema = textSchema.trim().min(1).max(MAX_SPEAKER_NAME_LENGTH);
+export const segmentTextSchema = textSchema.trim().min(1).max(MAX_SEGMENT_TEXT_LENGTH);
+
+const segmentEditSchema = z.object({
+  text: segmentTextSchema.optional(),
+  speaker: speakerNameSchema.optional(),
+  /** The conflicts that the user has seen and settled with this edit. */
+  resolvedConflictIds: z.array(idSchema).optional(),
+});
+export type SegmentEdit = z.infer<typeof segmentEditSchema>;
+
+export const editSegmentRequestSchema = segmentEditSchema
+  .extend({
+    mutationId: idSchema,
+    baseVersion: z.int().min(0),
+    /** The text that the user was looking at. If it is still current, a stale `baseVersion` is no conflict. */
+    baseText: textSchema.optional(),
+  })
+  .refine(
+    request => request.text !== undefined || request.speaker !== undefined,
+    'Either text or speaker is required'
+  );
+export type EditSegmentRequest = z.infer<typeof editSegmentRequestSchema>;
+
+export const segmentResponseSchema = z.object({ segment: segmentSchema });
+
+export const assignSpeakerRequestSchema = z.object({
+  mutationId: idSchema,
+  speaker: speakerNameSchema,
+  segmentIndexes: z.array(z.int32().min(0)).min(1).max(MAX_ASSIGNED_SEGMENT_COUNT),
+});
+export type AssignSpeakerRequest = z.infer<typeof assignSpeakerRequestSchema>;

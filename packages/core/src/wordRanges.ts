@@ -1,4 +1,4 @@
-import type { Segment } from '@quotepin/contracts';
+import type { Segment, Word } from '@quotepin/contracts';
 
 /** A half-open range of UTF-16 offsets. */
 export interface TextRange {
@@ -6,16 +6,25 @@ export interface TextRange {
   end: number;
 }
 
-/** Returns the ranges of `segment.text` that hold the words in `lowConfidenceWordIdx`. */
-export function findLowConfidenceRanges(
-  segment: Pick<Segment, 'text' | 'words' | 'lowConfidenceWordIdx'>
-): TextRange[] {
-  const ranges: TextRange[] = [];
+export type SegmentText = Pick<Segment, 'text' | 'words' | 'lowConfidenceWordIdx'>;
+
+export interface LocatedWord extends TextRange {
+  word: Word;
+  isLowConfidence: boolean;
+}
+
+/** Returns each word with its range in `segment.text`. */
+export function locateWords({ text, words, lowConfidenceWordIdx }: SegmentText): LocatedWord[] {
   let offset = 0;
-  for (const [index, word] of segment.words.entries()) {
-    const start = segment.text.indexOf(word.text, offset);
+  return words.map((word, index) => {
+    const start = text.indexOf(word.text, offset);
     offset = start + word.text.length;
-    if (segment.lowConfidenceWordIdx.includes(index)) ranges.push({ start, end: offset });
-  }
-  return ranges;
+    return { word, start, end: offset, isLowConfidence: lowConfidenceWordIdx.includes(index) };
+  });
+}
+
+export function findLowConfidenceRanges(segment: SegmentText): TextRange[] {
+  return locateWords(segment)
+    .filter(word => word.isLowConfidence)
+    .map(({ start, end }) => ({ start, end }));
 }

@@ -1,9 +1,12 @@
 import type { EntityName } from '@quotepin/contracts';
 import { and, eq } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { chunk } from 'es-toolkit';
 
 import type { OwnerTransaction } from './ownerTransaction';
 import { mutations, tombstones } from './tables/sync';
+
+export type SyncedTable = PgTable & Record<'id' | 'ownerId' | 'changeSequence', PgColumn>;
 
 /** Keeps a multi-row insert under PostgreSQL's limit of 65,535 parameters. */
 export const INSERT_BATCH_SIZE = 1000;
@@ -35,7 +38,6 @@ export async function insertTombstones(
   }
 }
 
-/** A replayed create request must not restore a row that has a tombstone. */
 export async function hasTombstone(
   { database, owner }: OwnerTransaction,
   id: string

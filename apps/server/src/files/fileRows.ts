@@ -5,17 +5,11 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { NOW } from '../db/columns';
 import type { Database } from '../db/database';
 import type { OwnerTransaction } from '../db/ownerTransaction';
-import { hasTombstone } from '../db/syncRecords';
 import { type FileRow, files } from '../db/tables/files';
-import { ApiError } from '../http/apiError';
+import { refuseDeletedId, requireRow } from '../http/ownedRows';
 import { indexFileTitle } from '../search/searchIndex';
 
 export type NewFile = Omit<typeof files.$inferInsert, 'ownerId' | 'changeSequence'>;
-
-function requireFile(file: FileRow | undefined, fileId: string): FileRow {
-  if (!file) throw new ApiError('not_found', `File ${fileId} does not exist`);
-  return file;
-}
 
 /** Returns the file, also from the trash. A job uses this, because its file may have been purged. */
 export async function findFile(
@@ -36,7 +30,7 @@ export async function getFile(
   ownerId: string,
   fileId: string
 ): Promise<FileRow> {
-  return requireFile(await findFile(database, ownerId, fileId), fileId);
+  return requireRow(await findFile(database, ownerId, fileId), 'files', fileId);
 }
 
 /** Throws `not_found` when the id belongs to another user's file or to a purged one. */
@@ -45,14 +39,13 @@ export async function insertFile(
   newFile: NewFile
 ): Promise<FileRow> {
   const { database, owner, changeSequence } = transaction;
-  if (await hasTombstone(transaction, newFile.id))
-    throw new ApiError('not_found', `File ${newFile.id} was purged`);
+  await refuseDeletedId(transaction, newFile.id);
   const [row] = await database
     .insert(files)
     .values({ ...newFile, ownerId: owner.id, changeSequence })
     .onConflictDoNothing()
     .returning();
-  const file = requireFile(row, newFile.id);
+  const file = requireRow(row, 'files', newFile.id);
   await indexFileTitle(transaction, file);
   return file;
 }
@@ -68,7 +61,7 @@ export async function updateFile(
     .set({ ...changes, changeSequence, updatedAt: NOW })
     .where(and(eq(files.id, fileId), eq(files.ownerId, owner.id)))
     .returning();
-  const file = requireFile(row, fileId);
+  const file = requireRow(row, 'files', fileId);
   if (changes.title !== undefined) await indexFileTitle(transaction, file);
   return file;
 }

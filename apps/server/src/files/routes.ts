@@ -10,14 +10,7 @@ import { sql } from 'drizzle-orm';
 import { runOwnerTransaction } from '../db/ownerTransaction';
 import { files } from '../db/tables/files';
 import type { Dependencies } from '../dependencies';
-import { ApiError } from '../http/apiError';
-import {
-  type App,
-  describeJsonBody,
-  describeJsonResponses,
-  NO_CONTENT_RESPONSES,
-} from '../http/openApi';
-import { purgeFileJob } from '../jobs/fileJobs';
+import { type App, describeJsonBody, describeJsonResponses } from '../http/openApi';
 import { createFileResponse, getFile } from './fileRows';
 import { mutateFile } from './mutateFile';
 
@@ -53,15 +46,7 @@ const restoreFileRoute = createRoute({
   responses: describeJsonResponses(fileResponseSchema),
 });
 
-const purgeFileRoute = createRoute({
-  method: 'post',
-  path: '/files/{id}/purge',
-  summary: 'Permanently delete a file that is in the trash',
-  request: { params: idParamsSchema },
-  responses: NO_CONTENT_RESPONSES,
-});
-
-export function registerFileRoutes(app: App, { database, jobQueue }: Dependencies): void {
+export function registerFileRoutes(app: App, { database }: Dependencies): void {
   app.openapi(getFileRoute, async context => {
     const file = await getFile(
       database,
@@ -97,17 +82,5 @@ export function registerFileRoutes(app: App, { database, jobQueue }: Dependencie
       changes: { deletedAt: null },
     });
     return context.json(createFileResponse(file), 200);
-  });
-
-  app.openapi(purgeFileRoute, async context => {
-    const { ownerId } = context.var.session;
-    const fileId = context.req.valid('param').id;
-    await runOwnerTransaction(database, ownerId, async transaction => {
-      const file = await getFile(transaction.database, ownerId, fileId);
-      if (!file.deletedAt)
-        throw new ApiError('invalid_file_status', `File ${fileId} is not in the trash`);
-      await jobQueue.enqueueJob(transaction, purgeFileJob, { ownerId, fileId });
-    });
-    return context.body(null, 204);
   });
 }

@@ -1,13 +1,6 @@
 import type { JobDefinition } from './jobDefinition';
 import { emptyPayloadSchema, type FilePayload, filePayloadSchema } from './payloads';
 
-export const purgeFileJob: JobDefinition<FilePayload> = {
-  name: 'purge-file',
-  payloadSchema: filePayloadSchema,
-  retryLimit: 15,
-  timeoutSec: 300,
-};
-
 export const deleteFileMediaJob: JobDefinition<FilePayload> = {
   name: 'delete-file-media',
   payloadSchema: filePayloadSchema,

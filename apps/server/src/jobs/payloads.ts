@@ -8,3 +8,6 @@ export type OwnerPayload = z.infer<typeof ownerPayloadSchema>;
 
 export const filePayloadSchema = ownerPayloadSchema.extend({ fileId: idSchema });
 export type FilePayload = z.infer<typeof filePayloadSchema>;
+
+export const analysisPayloadSchema = ownerPayloadSchema.extend({ analysisId: idSchema });
+export type AnalysisPayload = z.infer<typeof analysisPayloadSchema>;

@@ -8,7 +8,7 @@ import { ApiError } from '../http/apiError';
 
 const UNSATISFIABLE_RANGE = -1;
 
-interface MediaObject {
+export interface MediaObject {
   key: string;
   sizeBytes: number;
   contentType: string;

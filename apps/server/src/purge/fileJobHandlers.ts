@@ -4,18 +4,13 @@ import {
   clearAbandonedUploadsJob,
   deleteFileMediaJob,
   purgeExpiredTrashJob,
-  purgeFileJob,
 } from '../jobs/fileJobs';
 import { createJobHandler, type JobHandler } from '../jobs/jobDefinition';
 import { clearAbandonedUploads } from './clearAbandonedUploads';
-import { purgeExpiredTrash, purgeTrashedFile } from './purgeTrash';
+import { purgeExpiredTrash } from './purgeExpiredTrash';
 
 export function createFilePurgeJobHandlers(dependencies: Dependencies): JobHandler[] {
   return [
-    createJobHandler({
-      definition: purgeFileJob,
-      runJob: payload => purgeTrashedFile(dependencies, payload),
-    }),
     createJobHandler({
       definition: deleteFileMediaJob,
       runJob: ({ ownerId, fileId }) =>

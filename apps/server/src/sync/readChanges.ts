@@ -2,9 +2,10 @@ import { changeSetSchema, syncedEntitySchema, type SyncPage } from '@quotepin/co
 import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
+import type { SyncedTable } from '../db/syncRecords';
 import type { ProfileRow } from '../db/tables/profiles';
 import { formatSyncCursor, type SyncCursor } from './syncCursor';
-import { SYNCED_TABLES, type SyncedTable } from './syncedTables';
+import { SYNCED_TABLES } from './syncedTables';
 
 export const SYNC_PAGE_ROW_COUNT = 500;
 

@@ -1,6 +1,6 @@
 import type { ChangeSet } from '@quotepin/contracts';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
+import type { SyncedTable } from '../db/syncRecords';
 import { analyses, citations } from '../db/tables/analyses';
 import { bookmarks } from '../db/tables/bookmarks';
 import { files } from '../db/tables/files';
@@ -8,8 +8,6 @@ import { reviewOrders } from '../db/tables/reviewOrders';
 import { tombstones } from '../db/tables/sync';
 import { templates } from '../db/tables/templates';
 import { segments, transcripts } from '../db/tables/transcripts';
-
-export type SyncedTable = PgTable & Record<'id' | 'ownerId' | 'changeSequence', PgColumn>;
 
 /**
  * In delivery order: files first, so that a new device shows its Library at once, and segments last.

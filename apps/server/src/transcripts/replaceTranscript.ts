@@ -12,7 +12,8 @@ import {
 } from '../db/tables/transcripts';
 import { getFile, updateFile } from '../files/fileRows';
 import { indexTranscript } from '../search/searchIndex';
-import { findCurrentTranscript } from './transcriptRows';
+import { carryCorrections } from './carryCorrections';
+import { findCurrentTranscript, listSegments } from './transcriptRows';
 
 export type NewSegment = Pick<
   Segment,
@@ -28,9 +29,31 @@ export interface NewTranscript extends Pick<
   isLiveDraft?: boolean;
 }
 
+/** Inserts `newSegments` into `transcript`, numbered from `firstIndex`. */
+export async function insertSegments(
+  { database, changeSequence }: OwnerTransaction,
+  { id: transcriptId, fileId, ownerId }: TranscriptRow,
+  newSegments: NewSegment[],
+  firstIndex: number
+): Promise<SegmentRow[]> {
+  const values = newSegments.map((segment, offset) => ({
+    ...segment,
+    transcriptId,
+    fileId,
+    ownerId,
+    changeSequence,
+    index: firstIndex + offset,
+  }));
+  const rows: SegmentRow[] = [];
+  for (const batch of chunk(values, INSERT_BATCH_SIZE))
+    rows.push(...(await database.insert(segments).values(batch).returning()));
+  return rows;
+}
+
 /**
- * Makes `newTranscript` the file's current transcript at the next version, and keeps the previous
- * one. It leaves the file's status to the caller.
+ * Makes `newTranscript` the file's current transcript at the next version. The previous one is kept,
+ * and its corrections become conflicts. A machine transcript is stored beside a human one, but does
+ * not replace it. The file's status is left to the caller.
  */
 export async function replaceTranscript(
   transaction: OwnerTransaction,
@@ -38,36 +61,33 @@ export async function replaceTranscript(
   newTranscript: NewTranscript
 ): Promise<TranscriptRow> {
   const { database, owner, changeSequence } = transaction;
-  const { segments: newSegments, isLiveDraft = false, ...transcriptFields } = newTranscript;
+  const { segments: sourceSegments, isLiveDraft = false, ...transcriptFields } = newTranscript;
   const previousTranscript = await findCurrentTranscript(
     database,
     await getFile(database, owner.id, fileId)
   );
-  const sharedColumns = { fileId, ownerId: owner.id, changeSequence };
+
+  const newSegments = sourceSegments.map(segment => ({ ...segment, conflicts: [] }));
+  if (previousTranscript)
+    carryCorrections(await listSegments(database, previousTranscript.id), newSegments);
 
   const transcript = await database
     .insert(transcripts)
     .values({
       ...transcriptFields,
-      ...sharedColumns,
+      fileId,
+      ownerId: owner.id,
+      changeSequence,
       version: (previousTranscript?.version ?? 0) + 1,
       segmentCount: newSegments.length,
     })
     .returning()
     .then(getOnlyRow);
+  const segmentRows = await insertSegments(transaction, transcript, newSegments, 0);
 
-  const segmentValues = newSegments.map((segment, index) => ({
-    ...segment,
-    ...sharedColumns,
-    transcriptId: transcript.id,
-    index,
-  }));
-  const segmentRows: SegmentRow[] = [];
-  for (const batch of chunk(segmentValues, INSERT_BATCH_SIZE)) {
-    segmentRows.push(...(await database.insert(segments).values(batch).returning()));
+  if (transcript.kind === 'human' || previousTranscript?.kind !== 'human') {
+    await updateFile(transaction, fileId, { transcriptId: transcript.id, liveDraft: isLiveDraft });
+    await indexTranscript(transaction, fileId, segmentRows);
   }
-
-  await updateFile(transaction, fileId, { transcriptId: transcript.id, liveDraft: isLiveDraft });
-  await indexTranscript(transaction, fileId, segmentRows);
   return transcript;
 }

@@ -1,1 +1,3 @@
-export {}; // SCAFFOLD
+export * from './analysisScope';
+export * from './builtInTemplates';
+export * from './locateCitation';

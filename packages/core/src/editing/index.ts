@@ -1,1 +1,1 @@
-export {}; // SCAFFOLD
+export * from './applySegmentEdit';

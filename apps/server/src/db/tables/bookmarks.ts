@@ -1,10 +1,10 @@
-// SCAFFOLD
-import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, uuid } from 'drizzle-orm/pg-core';
 
+import { fileColumns } from './files';
 import { syncColumns } from './profiles';
 
 export const bookmarks = pgTable(
   'bookmarks',
-  { id: uuid().primaryKey(), ...syncColumns },
-  table => [index().on(table.ownerId, table.changeSequence, table.id)]
+  { id: uuid().primaryKey(), ...syncColumns, ...fileColumns, timeMs: integer().notNull() },
+  table => [index().on(table.ownerId, table.changeSequence, table.id), index().on(table.fileId)]
 );
