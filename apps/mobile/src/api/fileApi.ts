@@ -7,6 +7,8 @@ import {
   type SpeechEngine,
   speechEngineSchema,
   type Subtitles,
+  type TranscribeRequest,
+  type UpdateFileRequest,
 } from '@quotepin/contracts';
 import { z } from 'zod';
 
@@ -68,6 +70,48 @@ export function postComplete(
 
 export function postRetry(api: HttpClient, fileId: string): Promise<MediaFile> {
   return sendFileRequest(api, { method: 'POST', path: `/files/${fileId}/retry` });
+}
+
+export function postTranscribe(
+  api: HttpClient,
+  fileId: string,
+  body: TranscribeRequest
+): Promise<MediaFile> {
+  return sendFileRequest(api, { method: 'POST', path: `/files/${fileId}/transcribe`, body });
+}
+
+export function patchFile(
+  api: HttpClient,
+  fileId: string,
+  body: UpdateFileRequest
+): Promise<MediaFile> {
+  return sendFileRequest(api, { method: 'PATCH', path: `/files/${fileId}`, body });
+}
+
+export function deleteFile(
+  api: HttpClient,
+  fileId: string,
+  mutationId: string
+): Promise<MediaFile> {
+  return sendFileRequest(api, {
+    method: 'DELETE',
+    path: `/files/${fileId}?mutationId=${mutationId}`,
+  });
+}
+
+export function postRestore(
+  api: HttpClient,
+  fileId: string,
+  mutationId: string
+): Promise<MediaFile> {
+  return sendFileRequest(api, {
+    method: 'POST',
+    path: `/files/${fileId}/restore?mutationId=${mutationId}`,
+  });
+}
+
+export function postPurge(api: HttpClient, fileId: string): Promise<void> {
+  return api.sendJson({ method: 'POST', path: `/files/${fileId}/purge`, responseSchema: z.void() });
 }
 
 export function fetchSpeechEngine(api: HttpClient): Promise<SpeechEngine> {

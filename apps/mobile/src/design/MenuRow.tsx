@@ -12,6 +12,8 @@ interface MenuRowProps {
   icon?: IconGlyph;
   trailingIcon?: IconGlyph;
   description?: string;
+  /** Makes the row a checkbox. */
+  isChecked?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
 }
@@ -23,11 +25,14 @@ export function MenuRow({
   icon,
   trailingIcon,
   description,
+  isChecked,
   isDestructive,
   isDisabled,
 }: MenuRowProps): ReactNode {
   return (
     <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
       aria-label={label}
       accessibilityHint={description}
       disabled={isDisabled}

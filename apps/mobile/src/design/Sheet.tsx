@@ -15,6 +15,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
+import { ScreenFooter } from './Screen';
 import { SheetPortal } from './SheetHost';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
@@ -27,6 +28,9 @@ interface SheetProps {
   title: string;
   onClose(): void;
   children: ReactNode;
+  headerAction?: ReactNode;
+  /** Stays visible while the content scrolls. */
+  footer?: ReactNode;
 }
 
 /** A bottom sheet. It is open for as long as it is mounted. */
@@ -50,7 +54,7 @@ function useAndroidBackButton(onPress: () => void): void {
   }, [onPress]);
 }
 
-function SheetLayout({ title, onClose, children }: SheetProps): ReactNode {
+function SheetLayout({ title, onClose, children, headerAction, footer }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -82,6 +86,7 @@ function SheetLayout({ title, onClose, children }: SheetProps): ReactNode {
           <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
             {title}
           </Text>
+          {headerAction}
           <IconButton icon={X} label={t('common.close')} color="muted" onPress={onClose} />
         </View>
         <ScrollView
@@ -91,6 +96,7 @@ function SheetLayout({ title, onClose, children }: SheetProps): ReactNode {
         >
           {children}
         </ScrollView>
+        {footer !== undefined && <ScreenFooter>{footer}</ScreenFooter>}
       </Animated.View>
     </KeyboardAvoidingView>
   );

@@ -13,6 +13,7 @@ import { FILLED_ICON_BUTTON_SIZE } from '../design/IconButton';
 import { useColors } from '../design/theme';
 import { gap } from '../design/tokens';
 import { useSession } from '../session/useSession';
+import { SwipeToTrash } from '../trash/SwipeToTrash';
 import { FileCard } from './FileCard';
 import { filterFiles, type LibraryFilter, listTags } from './libraryFilter';
 import { LibraryFilters } from './LibraryFilters';
@@ -32,7 +33,11 @@ export function FileList({ files }: { files: MediaFile[] }): ReactNode {
         <CardList
           data={matchingFiles}
           keyExtractor={file => file.id}
-          renderItem={({ item }) => <FileCard file={item} />}
+          renderItem={({ item }) => (
+            <SwipeToTrash fileId={item.id}>
+              <FileCard file={item} />
+            </SwipeToTrash>
+          )}
           ListFooterComponent={<View style={styles.floatingButtonSpace} />}
           refreshControl={
             <RefreshControl

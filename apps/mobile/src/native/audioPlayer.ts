@@ -3,6 +3,8 @@ export interface PlaybackOptions {
   speed: number;
   onProgress(positionMs: number): void;
   onEnd(): void;
+  /** A call or another app paused the playback. `resumePlayback` continues it. */
+  onInterrupt(): void;
 }
 
 /** Plays one local file at a time. The caller awaits each call before it makes the next. */

@@ -42,7 +42,13 @@ function createFakeSound() {
 function createPlayer({ isRecording = false } = {}) {
   const sound = createFakeSound();
   createSound.mockReturnValue(sound);
-  const options = { positionMs: 5000, speed: 1.5, onProgress: vi.fn(), onEnd: vi.fn() };
+  const options = {
+    positionMs: 5000,
+    speed: 1.5,
+    onProgress: vi.fn(),
+    onEnd: vi.fn(),
+    onInterrupt: vi.fn(),
+  };
   return { sound, options, player: createAudioPlayer(() => isRecording) };
 }
 
@@ -82,6 +88,7 @@ test('does not report an iOS interruption as the end', async () => {
 
   expect(options.onProgress).toHaveBeenLastCalledWith(5100);
   expect(options.onEnd).not.toHaveBeenCalled();
+  expect(options.onInterrupt).toHaveBeenCalledOnce();
 });
 
 test('defers a speed change until a paused player resumes', async () => {

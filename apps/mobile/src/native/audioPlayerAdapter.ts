@@ -27,7 +27,7 @@ export function createAudioPlayer(isRecording: () => boolean): AudioPlayer {
     await player.setVolume(MUTED_VOLUME);
   }
 
-  function addListeners({ onProgress, onEnd }: PlaybackOptions): void {
+  function addListeners({ onProgress, onEnd, onInterrupt }: PlaybackOptions): void {
     sound.setSubscriptionDuration(PROGRESS_INTERVAL_SEC);
     sound.addPlayBackListener(({ currentPosition, duration }) => {
       // Each end event is preceded by a synthetic position equal to `duration`.
@@ -39,7 +39,8 @@ export function createAudioPlayer(isRecording: () => boolean): AudioPlayer {
       isPlaying = false;
       // iOS also emits this event when a call pauses the player, which can still resume.
       const isInterrupted = Platform.OS === 'ios' && duration - lastPositionMs > END_TOLERANCE_MS;
-      if (!isInterrupted) onEnd();
+      if (isInterrupted) onInterrupt();
+      else onEnd();
     });
   }
 

@@ -103,6 +103,7 @@ export function createPlayer(context: SyncContext, audioDownloads: AudioDownload
           state.setState({ positionMs: offsetMs + sourcePositionMs });
       },
       onEnd: () => void handleEnd(fileId, source),
+      onInterrupt: () => state.setState({ isPlaying: false }),
     });
     loadedSource = source;
   }

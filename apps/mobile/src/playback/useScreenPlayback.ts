@@ -5,7 +5,7 @@ import { useErrorToast } from '../design/Toast';
 import { useSession } from '../session/useSession';
 
 /** Plays from `startMs` when the screen opens, reports player errors, and stops when the screen is left. */
-export function useScreenPlayback(fileId: string, startMs: number | undefined): void {
+export function useScreenPlayback(fileId: string, startMs?: number): void {
   const { player } = useSession();
   const showError = useErrorToast();
 

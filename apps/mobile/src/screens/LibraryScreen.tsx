@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MODE_ICONS } from '../analysis/modeIcons';
 import { TabHeader } from '../design/Header';
 import { IconButton } from '../design/IconButton';
 import { QueryFallback } from '../design/QueryFallback';
@@ -34,6 +35,12 @@ export function LibraryScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Library')}>
+        <IconButton
+          icon={MODE_ICONS.question}
+          color="accent"
+          label={t('analysis.askQuestion')}
+          onPress={() => navigation.navigate('Ask', {})}
+        />
         <IconButton
           icon={Trash}
           color="secondary"

@@ -13,7 +13,7 @@ import { syncState } from '../storage/schema';
 import { getRetryDelayMs } from '../sync/retryPolicy';
 import { startSync, type Sync } from '../sync/startSync';
 import type { SyncContext, SyncStatus } from '../sync/syncContext';
-import { purgeExpiredTrash } from '../trash/purgeExpiredTrash';
+import { purgeExpiredTrash } from '../trash/purgeFile';
 import { QUEUE_OPERATIONS } from './queueOperations';
 
 const DATABASE_FILE_NAME = 'library.sqlite';

@@ -1,5 +1,5 @@
 import type { MediaFile } from '@quotepin/contracts';
-import { desc, eq, isNull } from 'drizzle-orm';
+import { desc, eq, isNotNull, isNull } from 'drizzle-orm';
 
 import type { Queries } from './localDatabase';
 import { files, type LocalMedia, localMedia } from './schema';
@@ -7,6 +7,14 @@ import { files, type LocalMedia, localMedia } from './schema';
 /** Returns the files outside the trash, newest first. */
 export function listLibraryFiles(queries: Queries): Promise<MediaFile[]> {
   return queries.select().from(files).where(isNull(files.deletedAt)).orderBy(desc(files.createdAt));
+}
+
+export function listTrashedFiles(queries: Queries): Promise<MediaFile[]> {
+  return queries
+    .select()
+    .from(files)
+    .where(isNotNull(files.deletedAt))
+    .orderBy(desc(files.deletedAt));
 }
 
 export async function findFile(queries: Queries, fileId: string): Promise<MediaFile | null> {

@@ -1,5 +1,5 @@
-import type { TranscriptResponse } from '@quotepin/contracts';
-import { eq } from 'drizzle-orm';
+import type { Transcript, TranscriptResponse } from '@quotepin/contracts';
+import { desc, eq } from 'drizzle-orm';
 
 import type { Queries } from './localDatabase';
 import { segments, transcripts } from './schema';
@@ -21,4 +21,23 @@ export async function findTranscript(
     transcript,
     segments: await queries.select().from(segments).where(isInTranscript).orderBy(segments.index),
   };
+}
+
+export function listTranscripts(queries: Queries, fileId: string): Promise<Transcript[]> {
+  return queries
+    .select()
+    .from(transcripts)
+    .where(eq(transcripts.fileId, fileId))
+    .orderBy(desc(transcripts.version));
+}
+
+export function listSegmentTexts(
+  queries: Queries,
+  transcriptId: string
+): Promise<{ text: string }[]> {
+  return queries
+    .select({ text: segments.text })
+    .from(segments)
+    .where(eq(segments.transcriptId, transcriptId))
+    .orderBy(segments.index);
 }

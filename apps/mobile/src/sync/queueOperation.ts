@@ -39,13 +39,15 @@ export interface QueueOperation<Payload = unknown> extends Pick<QueueItem, 'enti
   applyLocally(queries: Queries, payload: Payload): Promise<void>;
   /**
    * Returns the server's current state of every row that `applyLocally` writes, also for a replay.
-   * A `not_found` error drops the item, because its target was purged.
+   * A `not_found` error means that its target was deleted: the item and its local row are dropped.
    */
   send(context: SendContext, payload: Payload): Promise<ChangeSet>;
   /** While this returns false the item waits, and uses no attempt. */
   isReady?(queries: Queries, payload: Payload, earlierItems: QueueItem[]): Promise<boolean>;
   /** Coalesces a new change into the last item of its ordering key, if that is unsent and has the same target. */
   mergePayloads?(queuedPayload: Payload, newPayload: Payload): Payload;
+  /** Enqueueing it removes the other items of its ordering key, and aborts an active one. */
+  supersedesEarlierItems?: boolean;
   /** The send can take minutes, so the pull does not wait for it. */
   isTransfer?: boolean;
 }
@@ -55,4 +57,15 @@ export function isItemOf<Payload>(
   item: QueueItem
 ): item is QueueItem<Payload> {
   return item.entity === operation.entity && item.op === operation.op;
+}
+
+export interface FilePayload {
+  fileId: string;
+}
+
+/** The `getTarget` of an operation on a file itself. */
+export function getFileTarget({
+  fileId,
+}: FilePayload): Pick<QueueItem, 'entityId' | 'orderingKey'> {
+  return { entityId: fileId, orderingKey: fileId };
 }

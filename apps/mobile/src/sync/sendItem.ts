@@ -1,10 +1,21 @@
+import { type ChangeSet, tombstoneSchema } from '@quotepin/contracts';
 import { delay, noop } from 'es-toolkit';
 
 import { getErrorCode } from '../appError';
-import type { SendContext } from './queueOperation';
+import type { QueueItem, SendContext } from './queueOperation';
 import { getFailureState } from './retryPolicy';
 import type { SyncContext } from './syncContext';
 import type { SyncQueue } from './syncQueue';
+
+/** Deletes the row that `item` wrote locally, if its `entity` is a synced table. */
+function createDeletion({ entity, entityId }: QueueItem): ChangeSet {
+  const { data: tombstone } = tombstoneSchema.safeParse({
+    entity,
+    id: entityId,
+    changeSequence: 0,
+  });
+  return tombstone ? { tombstones: [tombstone] } : {};
+}
 
 /** Makes one attempt to send an item and records the outcome. */
 export async function sendItem(
@@ -37,7 +48,7 @@ export async function sendItem(
   } catch (error) {
     if (signal.aborted) return;
     const errorCode = getErrorCode(error);
-    if (errorCode === 'not_found') return queue.completeItem(itemId, {});
+    if (errorCode === 'not_found') return queue.completeItem(itemId, createDeletion(item));
     await queue.updateItem(itemId, getFailureState(attempts, errorCode));
   }
 }

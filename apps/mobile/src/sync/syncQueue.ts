@@ -20,8 +20,6 @@ export interface SyncQueue {
   updateItem(itemId: string, changes: Partial<QueueItem>): Promise<QueueItem | undefined>;
   /** Stores the server's response to the item, and removes the item. */
   completeItem(itemId: string, changes: ChangeSet): Promise<void>;
-  /** Removes the items of `orderingKey` without sending them. Their local effects stay. */
-  discardItems(orderingKey: string): Promise<void>;
   /** Stores rows from the server in the caller's transaction, and applies the queued changes on top. */
   storeServerChanges(queries: Queries, changes: ChangeSet): Promise<void>;
 }
@@ -73,6 +71,12 @@ export async function openSyncQueue(
     };
   }
 
+  async function deleteEarlierItems({ id, orderingKey }: QueueItem): Promise<void> {
+    for (const item of store.items.getState()) {
+      if (item.orderingKey === orderingKey && item.id !== id) await store.deleteItem(item.id);
+    }
+  }
+
   // The app may have been killed after an item was stored and before it was applied.
   await database.write(applyQueuedItems);
 
@@ -84,6 +88,7 @@ export async function openSyncQueue(
       runSerially(async () => {
         const item = createItem(operation, payload);
         await store.saveItem(item);
+        if (operation.supersedesEarlierItems) await deleteEarlierItems(item);
         await database.write(queries => operation.applyLocally(queries, item.payload));
       }),
 
@@ -103,13 +108,6 @@ export async function openSyncQueue(
           await applyQueuedItems(queries);
         });
         await store.deleteItem(itemId);
-      }),
-
-    discardItems: orderingKey =>
-      runSerially(async () => {
-        for (const item of store.items.getState()) {
-          if (item.orderingKey === orderingKey) await store.deleteItem(item.id);
-        }
       }),
 
     async storeServerChanges(queries, changes) {

@@ -21,7 +21,7 @@ function createReplacementDraft(draft: FileDraft): FileDraft {
 
 /** Adds a file to the Library and uploads it. Enqueued again before it is sent, it replaces its draft. */
 export const uploadOperation: QueueOperation<FileDraft> = {
-  entity: 'file',
+  entity: 'uploads',
   op: 'upsert',
   isTransfer: true,
   getTarget: ({ file }) => ({ entityId: file.id, orderingKey: file.id }),

@@ -21,6 +21,11 @@ export const library = {
   speakersAutomatic: 'Detect automatically',
   speakerCount_one: '{{count}} speaker',
   speakerCount_other: '{{count}} speakers',
+  rename: 'Edit title and tag',
+  transcribeAgain: 'Transcribe again',
+  transcribeAgainMessage:
+    'This makes a new version. The current one is kept with your edits, and minutes already used for this file are not charged again.',
+  startTranscription: 'Start',
   retryAll: 'Retry all',
   filters: {
     all: 'All',

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+const DEFAULT_DELAY_MS = 250;
+
+/** Returns `value` once it has been unchanged for `delayMs`. */
+export function useDebouncedValue<T>(value: T, delayMs = DEFAULT_DELAY_MS): T {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs, value]);
+  return debouncedValue;
+}
