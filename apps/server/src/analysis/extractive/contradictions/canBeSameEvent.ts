@@ -1,7 +1,10 @@
+import { partition } from 'es-toolkit';
+
 import type { Word } from '../lexicon/wordSenses';
 import { getStem } from '../text/tokenizer';
+import type { Value } from '../values/value';
 
-import { getComparableSizes } from './compareValues';
+import { getComparableSizes, hasDifferentValue } from './compareValues';
 import { type Description, haveContrast } from './haveContrast';
 import { getExpectedKind } from './questions';
 import { areAboutDifferentSpeakers, type ValueStatement } from './statement';
@@ -25,6 +28,7 @@ export function canBeSameEvent(
   return (
     !areAboutDifferentSpeakers(first, second) &&
     !areAboutDifferentDays(first, second) &&
+    !areAboutDifferentPeriods(first, second) &&
     haveSimilarMagnitudes(first, second) &&
     countSameThing(first, second, matcher) &&
     !haveContrast(describeEvent(first, matcher), describeEvent(second, matcher), matcher)
@@ -38,6 +42,14 @@ function areAboutDifferentDays(first: ValueStatement, second: ValueStatement): b
   return (
     [first, second].every(({ sentence }) => RECORDING_TIME_PATTERN.test(sentence.normalText)) &&
     getRecordingDay(first) !== getRecordingDay(second)
+  );
+}
+
+/** `Sales rose 10% in 2022` and `Sales rose 25% in 2023` are two facts, not two conflicts. */
+function areAboutDifferentPeriods(first: ValueStatement, second: ValueStatement): boolean {
+  const isPeriod = (value: Value): boolean => value.kind === 'date' && value.day === undefined;
+  return partition(first.sentenceValues, isPeriod).every(values =>
+    hasDifferentValue(values, second.sentenceValues)
   );
 }
 

@@ -37,6 +37,14 @@ export function compareValues(first: Value, second: Value): 'equal' | 'different
     : 'different';
 }
 
+/** True when a value of `firstValues` differs from one of `secondValues` and equals none. */
+export function hasDifferentValue(firstValues: Value[], secondValues: Value[]): boolean {
+  return firstValues.some(first => {
+    const results = secondValues.map(second => compareValues(first, second));
+    return results.includes('different') && !results.includes('equal');
+  });
+}
+
 function getDeviation(first: Value, second: Value): Deviation | undefined {
   const isApproximate = first.hedge === 'approximate' || second.hedge === 'approximate';
   if (first.kind === 'date' && second.kind === 'date')

@@ -25,7 +25,8 @@ export function applyCorrections(statements: ValueStatement[]): ValueStatement[]
     const earlier = result[index];
     if (earlier && isCorrection(statement, earlier)) {
       const terms = new Map([...statement.terms, ...earlier.terms]);
-      result[index] = { ...statement, terms, value: completeValue(statement.value, earlier.value) };
+      const value = completeValue(statement.value, earlier.value);
+      result[index] = { ...statement, terms, value, sentenceValues: [value] };
     } else result.push(statement);
   }
   return result;

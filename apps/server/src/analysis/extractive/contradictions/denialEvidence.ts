@@ -2,7 +2,7 @@ import { isPersonNoun } from '../lexicon/wordSenses';
 import type { Token } from '../text/tokenizer';
 import { extractValues } from '../values/extractValues';
 
-import { compareValues } from './compareValues';
+import { hasDifferentValue } from './compareValues';
 import { haveContrast } from './haveContrast';
 import type { Proposition } from './propositions';
 import { areAboutDifferentSpeakers, type PolarStatement } from './statement';
@@ -87,11 +87,8 @@ function canBeSameOccasion(
   { sentence: first }: Proposition,
   { sentence: second }: Proposition
 ): boolean {
-  if (FUTURE_PATTERN.test(first.normalText) !== FUTURE_PATTERN.test(second.normalText))
-    return false;
-  const secondValues = extractValues(second);
-  return extractValues(first).every(firstValue => {
-    const results = secondValues.map(value => compareValues(firstValue, value));
-    return results.includes('equal') || !results.includes('different');
-  });
+  return (
+    FUTURE_PATTERN.test(first.normalText) === FUTURE_PATTERN.test(second.normalText) &&
+    !hasDifferentValue(extractValues(first), extractValues(second))
+  );
 }

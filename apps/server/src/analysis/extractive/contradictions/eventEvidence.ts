@@ -1,11 +1,10 @@
 import { getExpectedKind, isAnswer } from './questions';
 import type { ValueStatement } from './statement';
-import type { TermMatcher } from './termMatcher';
+import { discountByCoverage, type TermMatcher } from './termMatcher';
 import type { Terms } from './terms';
 
-/** Each is too little for a finding without a shared term. */
-const SAME_MONTH_EVIDENCE = 0.5;
-const ASKED_VALUES_EVIDENCE = 0.45;
+/** Too little for a finding without a shared term. */
+const SAME_FORM_EVIDENCE = 0.4;
 /** Applies when the statements match only in the words around their clauses. */
 const CONTEXT_ONLY_FACTOR = 0.5;
 /** Applies when neither statement answers a question. Interviewers return to the same events. */
@@ -18,29 +17,30 @@ export function getEventEvidence(
   matcher: TermMatcher
 ): number {
   const evidence =
-    getTermEvidence(first.terms, second.terms, matcher) + getFormEvidence(first, second);
+    getTermEvidence(first.terms, second.terms, matcher) +
+    (haveSameForm(first, second) ? SAME_FORM_EVIDENCE : 0);
   const isContextOnly =
     isClauseUnmatched(first, second, matcher) || isClauseUnmatched(second, first, matcher);
   const isAsked = [first, second].some(({ sentence, turn }) => isAnswer(sentence, turn));
   return evidence * (isContextOnly ? CONTEXT_ONLY_FACTOR : 1) * (isAsked ? 1 : UNASKED_FACTOR);
 }
 
-/** The shared information, discounted when it is a small part of what the statements say. */
 function getTermEvidence(first: Terms, second: Terms, matcher: TermMatcher): number {
   const shared = Math.min(
     matcher.getSharedInformation(first, second),
     matcher.getSharedInformation(second, first)
   );
   const total = Math.sqrt(matcher.getTotalInformation(first) * matcher.getTotalInformation(second));
-  return shared === 0 ? 0 : shared * Math.sqrt(shared / total);
+  return discountByCoverage(shared, total);
 }
 
-function getFormEvidence(first: ValueStatement, second: ValueStatement): number {
-  const getMonth = ({ value }: ValueStatement): number | undefined =>
-    value.kind === 'date' ? value.month : undefined;
-  if (getMonth(first) !== undefined && getMonth(first) === getMonth(second))
-    return SAME_MONTH_EVIDENCE;
-  return getExpectedKind(first.turn) && getExpectedKind(second.turn) ? ASKED_VALUES_EVIDENCE : 0;
+/** True for two dates in one month, and for two answers to questions that ask for a value. */
+function haveSameForm(first: ValueStatement, second: ValueStatement): boolean {
+  const [firstMonth, secondMonth] = [first, second].map(({ value }) =>
+    value.kind === 'date' ? value.month : undefined
+  );
+  const isSameMonth = firstMonth !== undefined && firstMonth === secondMonth;
+  return isSameMonth || [first, second].every(({ turn }) => getExpectedKind(turn) !== undefined);
 }
 
 function isClauseUnmatched(

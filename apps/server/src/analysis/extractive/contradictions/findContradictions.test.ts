@@ -41,6 +41,8 @@ describe('conflicts', () => {
     ['duration', 'The surgery took two hours.', 'The surgery lasted forty minutes.'],
     ['denial', 'I never signed the lease.', 'She signed the lease in my office.'],
     ['denial', 'The gate was locked.', "The gate wasn't locked."],
+    ['denial', 'The county never warned us.', 'We warned every farm.'],
+    ['denial', "I wasn't speeding.", 'He was speeding.'],
     ['denial', 'There was no warning sign.', 'There was a warning sign by the stairs.'],
   ])('finds a %s conflict between "%s" and "%s"', (kind, first, second) => {
     expect(findKinds(first, second)).toEqual([kind]);
@@ -192,9 +194,26 @@ describe('statements that do not conflict', () => {
       'She did not visit the site on Monday.',
       'She visited the site on Friday.',
     ],
+    ['figures for different years', 'Sales rose 10% in 2022.', 'Sales rose 25% in 2023.'],
+    ['two counts in one sentence', 'We took six adults and forty children.', 'We took six adults.'],
+    ['a denial and a refusal', 'I never signed the lease.', 'She refused to sign the lease.'],
+    ['a denial and an antonym', "The door wasn't open.", 'The door was closed.'],
     ['a lack of memory', "I don't remember signing the lease.", 'She signed the lease.'],
   ])('accepts %s', (_, first, second) => {
     expect(compareInterviews(first, second)).toEqual([]);
+  });
+
+  it("accepts today's value in recordings of different days", () => {
+    const claims = findContradictions([
+      createAnalysisDocument([['Ana', 'Your weight today is 80 kilos.']], {
+        recordedAt: '2026-01-05T09:00:00Z',
+      }),
+      createAnalysisDocument([['Ana', 'Your weight today is 70 kilos.']], {
+        recordedAt: '2026-06-05T09:00:00Z',
+      }),
+    ]);
+
+    expect(claims).toEqual([]);
   });
 
   it('does not compare statements within one file', () => {
@@ -234,6 +253,24 @@ describe('claims', () => {
     );
 
     expect(claim?.references[0]?.quote).toBe('on March 3rd,');
+  });
+
+  it('quotes only the relevant part of a very long cue without punctuation', () => {
+    const [claim] = compareInterviews(
+      `${'and so on '.repeat(400)}the fine was two hundred dollars`,
+      'the fine was nine hundred dollars'
+    );
+
+    expect(claim?.references[0]?.quote).toBe('the fine was two hundred dollars');
+  });
+
+  it('reports a repeated value once', () => {
+    expect(
+      findKinds(
+        'The fine was $200. | Q: Again? | The fine was two hundred dollars.',
+        'The fine was $900.'
+      )
+    ).toEqual(['amount']);
   });
 
   it('names the files when both statements have one speaker', () => {

@@ -7,13 +7,14 @@ import { createConflictClaim } from './createConflictClaim';
 import { findDenials } from './findDenials';
 import { findValueConflicts } from './findValueConflicts';
 import { findPolarStatements } from './polarStatements';
+import { splitLongSentences } from './splitLongSentences';
 import type { Conflict, PolarStatement, ValueStatement } from './statement';
 import { createTermMatcher } from './termMatcher';
 import { findValueStatements } from './valueStatements';
 
 /** Returns the conflicts between statements of different documents, strongest first. */
 export function findContradictions(documents: AnalysisDocument[]): Claim[] {
-  const turnsByDocument = documents.map(splitTurns);
+  const turnsByDocument = documents.map(document => splitTurns(document).map(splitLongSentences));
   const turns = turnsByDocument.flat();
   const matcher = createTermMatcher(turns.flatMap(turn => turn.sentences));
   const conflicts = [

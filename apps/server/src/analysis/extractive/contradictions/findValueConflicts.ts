@@ -7,7 +7,8 @@ import type { Conflict, ValueStatement } from './statement';
 import { createStatementIndex } from './statementIndex';
 import type { TermMatcher } from './termMatcher';
 
-const MIN_EVIDENCE = 0.65;
+/** In nats. One shared rare word gives about 2. */
+const MIN_EVIDENCE = 0.55;
 /** In a scope of more statements than this, chance matches are likelier and need more evidence. */
 const BASE_SCOPE_SIZE = 14;
 /** This many sentences add as much to the scope's size as one statement. */
@@ -21,17 +22,17 @@ export function findValueConflicts(
   matcher: TermMatcher
 ): Conflict<ValueStatement>[] {
   const groups = Object.values(groupBy(statements, ({ value }) => getDimension(value)));
-  // With "from 9:00 to 5:30" in both sentences, 9:00 in one does not conflict with 5:30 in the other.
-  const isRepeatedIn = ({ value }: ValueStatement, { sentence }: ValueStatement): boolean =>
-    statements.some(
-      other => other.sentence === sentence && compareValues(value, other.value) === 'equal'
-    );
   return groups
     .flatMap(group => keepBestMatches(findMatches(group, matcher)))
     .filter(
       ({ statements: [first, second] }) =>
         !isRepeatedIn(first, second) && !isRepeatedIn(second, first)
     );
+}
+
+/** Any value of the other sentence counts: `$900` agrees with `It rose from $500 to $900`. */
+function isRepeatedIn({ value }: ValueStatement, { sentenceValues }: ValueStatement): boolean {
+  return sentenceValues.some(otherValue => compareValues(value, otherValue) === 'equal');
 }
 
 /** Returns the pairs that describe one event, whether or not their values agree. */

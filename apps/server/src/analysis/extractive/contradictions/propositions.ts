@@ -22,17 +22,21 @@ const MENTAL_STATE_WORDS = new Set(
   `see hear notice know remember recall think believe understand
   mind care want mean sure idea`.split(/\s+/)
 );
+/** `She refused to sign` and `she left without signing` do not affirm that she signed. */
+const UNREALIZED_PATTERN =
+  /\b(?:(?:refuse|decline|fail|forget|try|plan|intend|promise|suppose) to|deny|without)\b/;
 const PERSONAL_PRONOUNS = new Set(['i', 'you', 'he', 'she', 'we', 'they', 'nobody']);
 /** These start an adjunct, which is not part of what a clause denies or asks. */
 const ADJUNCT_MARKERS = new Set(['as', 'before', 'after']);
 
-/** Returns undefined for a clause that states no fact: hypothetical, verbless or a mental state. */
+/** Returns undefined for a clause that states no fact about an event. */
 export function readProposition(clause: Clause, sentence: Sentence): Proposition | undefined {
   const { negator, isHypothetical } = clause;
   const tokens = negator || sentence.isQuestion ? removeAdjunct(clause.tokens) : clause.tokens;
   const hasVerb = tokens.some(token => ['VERB', 'AUX'].includes(token.partOfSpeech));
   const isMentalState = tokens.some(token => MENTAL_STATE_WORDS.has(token.lemma));
-  if (isHypothetical || !hasVerb || isMentalState) return undefined;
+  const isUnrealized = UNREALIZED_PATTERN.test(tokens.map(token => token.lemma).join(' '));
+  if (isHypothetical || !hasVerb || isMentalState || isUnrealized) return undefined;
 
   const words = getEventWords(tokens);
   const scopeWords = words.filter(word => word.offset >= (negator?.offset ?? 0));

@@ -64,8 +64,7 @@ export function addAskedUnit(value: Value, turn: Turn): Value {
 export function getPolarAnswer(turn: Turn): 'yes' | 'no' | undefined {
   const question = turn.questionSentences.at(-1);
   if (!question || OPEN_QUESTION_PATTERN.test(question.normalText)) return undefined;
-  // The tokenizer reads "no." as an abbreviation, which does not end the sentence.
-  const replyText = turn.sentences[0]?.normalText.split('.')[0] ?? '';
+  const replyText = turn.sentences[0]?.normalText ?? '';
   if (NO_PATTERN.test(replyText)) return 'no';
   return YES_PATTERN.test(replyText) ? 'yes' : undefined;
 }

@@ -25,6 +25,8 @@ export interface ValueStatement extends Statement {
   value: Value;
   /** The terms of the value's own clause. */
   clauseWords: Token[];
+  /** Every value that the sentence states as a fact, including `value`. */
+  sentenceValues: Value[];
 }
 
 /** States that something is or is not the case. */

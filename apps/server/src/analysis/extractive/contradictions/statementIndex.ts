@@ -1,7 +1,7 @@
 import { orderBy } from 'es-toolkit';
 
 import type { Statement } from './statement';
-import type { TermMatcher } from './termMatcher';
+import { discountByCoverage, type TermMatcher } from './termMatcher';
 
 /** Returns the indexed statements of other documents that can describe the event of `query`. */
 type CandidateFinder<T> = (query: Statement, requiredEvidence: number) => T[];
@@ -49,9 +49,11 @@ export function createStatementIndex<T extends Statement>(
       matcher.sentenceCount <= MAX_EXHAUSTIVE_SENTENCE_COUNT
     )
       return statements.filter(isInOtherDocument);
+    const totalInformation = matcher.getTotalInformation(query.terms);
+    const isSufficient = (evidence: number): boolean =>
+      discountByCoverage(evidence, totalInformation) >= requiredEvidence * MIN_EXACT_SHARE;
     const candidates = [...sumExactEvidence(query)].filter(
-      ([statement, evidence]) =>
-        evidence >= requiredEvidence * MIN_EXACT_SHARE && isInOtherDocument(statement)
+      ([statement, evidence]) => isSufficient(evidence) && isInOtherDocument(statement)
     );
     return orderBy(candidates, [([, evidence]) => evidence], ['desc'])
       .slice(0, MAX_CANDIDATE_COUNT)

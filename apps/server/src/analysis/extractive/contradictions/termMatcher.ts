@@ -1,10 +1,10 @@
 import { memoize, orderBy, sumBy } from 'es-toolkit';
 
-import { getRarity, isPersonNoun, type Word } from '../lexicon/wordSenses';
-import { createSimilarityMeasure } from '../lexicon/wordSimilarity';
+import { getRarity, type Word } from '../lexicon/wordSenses';
 import type { Sentence } from '../text/sentences';
 
 import type { Term, Terms } from './terms';
+import { createEventWordMeasure } from './wordRelations';
 
 export interface TermMatcher {
   sentenceCount: number;
@@ -25,9 +25,7 @@ export interface TermMatcher {
 const PRIOR_SENTENCE_COUNT = 100;
 const MIN_MAIN_TERM_WEIGHT = 0.5;
 const MAX_MAIN_TERM_COUNT = 8;
-const MIN_SIMILARITY = 0.4;
 const MIN_MATCH_STRENGTH = 0.55;
-const PEOPLE_SIMILARITY = 0.8;
 const MAX_GENERIC_SIMILARITY = 0.6;
 const MAX_GENERIC_RARITY = 0.5;
 
@@ -38,28 +36,16 @@ export function createTermMatcher(sentences: Sentence[]): TermMatcher {
       sentenceCounts.set(stem, (sentenceCounts.get(stem) ?? 0) + 1);
   }
   const getCachedRarity = memoize(getRarity);
-  const measureSimilarity = createSimilarityMeasure();
-  // The measure caches by object identity, so equal words must be one object.
-  const internWord = memoize((word: Word) => word, {
-    getCacheKey: word => `${word.lemma}:${word.partOfSpeech}`,
-  });
+  const measureSimilarity = createEventWordMeasure();
 
   function getInformation({ stem, lemma }: Word): number {
     const frequency = (sentenceCounts.get(stem) ?? 1) / (sentences.length + PRIOR_SENTENCE_COUNT);
     return -Math.log(frequency) * getCachedRarity(lemma);
   }
 
-  function getSimilarity(firstWord: Word, secondWord: Word): number {
-    if (firstWord.stem === secondWord.stem) return 1;
-    // WordNet relates "first" to "second", but they name different events.
-    if (firstWord.partOfSpeech === 'NUM' && secondWord.partOfSpeech === 'NUM') return 0;
-    const [first, second] = [internWord(firstWord), internWord(secondWord)];
-    if (isKindOfPeople(first, second) || isKindOfPeople(second, first)) return PEOPLE_SIMILARITY;
-    const similarity = Math.max(measureSimilarity(first, second), measureSimilarity(second, first));
-    if (similarity < MIN_SIMILARITY) return 0;
-    return isGeneric(first) || isGeneric(second)
-      ? Math.min(similarity, MAX_GENERIC_SIMILARITY)
-      : similarity;
+  function getSimilarity(first: Word, second: Word): number {
+    const isLimited = first.stem !== second.stem && (isGeneric(first) || isGeneric(second));
+    return Math.min(measureSimilarity(first, second), isLimited ? MAX_GENERIC_SIMILARITY : 1);
   }
 
   function isGeneric({ lemma }: Word): boolean {
@@ -103,9 +89,11 @@ export function createTermMatcher(sentences: Sentence[]): TermMatcher {
   };
 }
 
-/** WordNet files `people` as a group, not as the plural of `person`. */
-function isKindOfPeople(word: Word, category: Word): boolean {
-  return category.lemma === 'people' && word.partOfSpeech === 'NOUN' && isPersonNoun(word);
+/** Discounts shared information when it is a small part of what the statements say. */
+export function discountByCoverage(sharedInformation: number, totalInformation: number): number {
+  return sharedInformation === 0
+    ? 0
+    : sharedInformation * Math.sqrt(sharedInformation / totalInformation);
 }
 
 /** Only these are looked up in WordNet, which costs far more than comparing stems. */

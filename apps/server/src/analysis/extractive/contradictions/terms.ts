@@ -18,8 +18,8 @@ export type WeightedWords = [words: Token[], weight: number];
 
 /** The lemmas that frame a question or a hedge, and say nothing about the event. */
 const FRAME_WORDS = new Set(
-  `long time date day idea remember recall remind confirm know think guess mean happen
-  right good no. i'm i’m`.split(/\s+/)
+  `long time date day idea remember recall remind confirm know think guess mean
+  right good i'm i’m`.split(/\s+/)
 );
 /** Some are stop words, but they tell `the first payment` from `the last payment`. */
 const ORDER_WORDS = new Set(['first', 'second', 'third', 'fourth', 'last']);
@@ -57,6 +57,7 @@ export function isInRange({ offset }: Token, { start, end }: TextRange): boolean
 
 function readEventWord(token: Token, index: number, tokens: Token[]): Token | undefined {
   if (FRAME_WORDS.has(token.lemma)) return undefined;
+  if (token.lemma === 'happen' && tokens[index - 1]?.normal === 'what') return undefined;
   if (ORDER_WORDS.has(token.normal)) return { ...token, partOfSpeech: 'NUM' };
   // The tagger misreads nouns that are also function words: "the will", "a can".
   if (FUNCTION_WORD_TAGS.has(token.partOfSpeech) && followsArticle(tokens, index))

@@ -53,7 +53,7 @@ function getAssertedSentences(turn: Turn): Sentence[] {
 function readValues(sentence: Sentence, turn: Turn): Omit<ValueStatement, 'terms'>[] {
   const values = extractValues(sentence, getExpectedKind(turn));
   const clauses = values.length > 0 ? splitClauses(sentence) : [];
-  return values.flatMap(value => {
+  const statements = values.flatMap(value => {
     const clause = clauses.findLast(({ tokens }) => tokens.some(token => token.offset < value.end));
     if (!clause || clause.isHypothetical || isNegated(value, clause) || isEventName(value, clause))
       return [];
@@ -67,6 +67,8 @@ function readValues(sentence: Sentence, turn: Turn): Omit<ValueStatement, 'terms
       clauseWords: getEventWords(clause.tokens).filter(word => !isInRange(word, value)),
     };
   });
+  const sentenceValues = statements.map(statement => statement.value);
+  return statements.map(statement => ({ ...statement, sentenceValues }));
 }
 
 function isNegated(value: Value, { tokens, negator }: Clause): boolean {

@@ -23,6 +23,8 @@ describe('extractValues', () => {
     ['Half a million pounds.', 500_000, 'pound'],
     ['A million and a half dollars.', 1_500_000, 'dollar'],
     ['two million three hundred thousand four hundred and six dollars', 2_300_406, 'dollar'],
+    ['They raised $3.5M.', 3_500_000, 'dollar'],
+    ['Nineteen dollars and fifty cents.', 19.5, 'dollar'],
     ['We paid £40k.', 40_000, 'pound'],
     ['Sales fell twelve percent.', 12, 'percent'],
     ['It is two kilometers away.', 2000, 'meter'],
@@ -37,6 +39,7 @@ describe('extractValues', () => {
     ['it took two and a half hours', 150],
     ['Three quarters of an hour.', 45],
     ['It was a forty-five-minute call.', 45],
+    ['It took an hour and twenty minutes.', 80],
     ['Three full days.', 4320],
   ])('reads the duration in "%s"', (text, minuteCount) => {
     expect(extractFromText(text)).toMatchObject([
@@ -113,6 +116,12 @@ describe('extractValues', () => {
 
   it('reads the period of a rate as part of its amount', () => {
     expect(extractFromText('Rent is $900 a month.')).toMatchObject([{ ratePeriod: 'month' }]);
+  });
+
+  it('does not read the period of a counted rate as a duration', () => {
+    expect(extractFromText('Fourteen beers a week.')).toMatchObject([
+      { unit: 'beer', ratePeriod: 'week' },
+    ]);
   });
 
   it('takes the precision from the last significant digit', () => {

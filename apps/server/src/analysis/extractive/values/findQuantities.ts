@@ -24,25 +24,50 @@ const QUANTITY_PATTERN = new RegExp(
 
 /** A number without a unit of measure is returned as a count whose `unit` is null. */
 export function findQuantities(text: string): QuantityMatch[] {
-  return [...text.matchAll(QUANTITY_PATTERN)].map(match => {
-    const { rangeStart, symbol, number = '', unitName, ratePeriod = null } = match.groups ?? {};
-    const unit = parseUnit(symbol ?? unitName ?? '');
-    const factor = unit?.factor ?? 1;
-    const digits = /\d/.test(number) ? number : '1';
-    const [minimum, maximum] = [Number(rangeStart), Number(digits)];
-    const isRange = minimum < maximum && maximum <= minimum * MAX_RANGE_RATIO;
-    const statedNumber = isRange ? (minimum + maximum) / 2 : maximum;
-    return {
-      kind: unit?.kind ?? 'count',
-      magnitude: statedNumber * factor,
-      statedNumber,
-      unit: unit?.baseUnit ?? null,
-      ratePeriod,
-      precision: (isRange ? maximum - minimum : getLastDigitValue(digits)) * factor,
-      ...(rangeStart && { hedge: isRange ? 'approximate' : 'upper-bound' }),
-      ...getMatchRange(match),
-    };
-  });
+  const quantities: QuantityMatch[] = [];
+  for (const quantity of [...text.matchAll(QUANTITY_PATTERN)].map(parseQuantity)) {
+    const previous = quantities.at(-1);
+    if (previous && isRemainder(quantity, previous, text)) {
+      const magnitude = previous.magnitude + quantity.magnitude;
+      quantities.splice(-1, 1, {
+        ...previous,
+        magnitude,
+        precision: quantity.precision,
+        end: quantity.end,
+      });
+    } else quantities.push(quantity);
+  }
+  return quantities;
+}
+
+/** True for the second part of `2 hours and 30 minutes` or `6 feet 2 inches`. */
+function isRemainder(quantity: QuantityMatch, previous: QuantityMatch, text: string): boolean {
+  const getUnitSize = ({ magnitude, statedNumber }: Quantity): number => magnitude / statedNumber;
+  return (
+    quantity.unit === previous.unit &&
+    getUnitSize(quantity) < getUnitSize(previous) &&
+    [' ', ' and '].includes(text.slice(previous.end, quantity.start))
+  );
+}
+
+function parseQuantity(match: RegExpExecArray): QuantityMatch {
+  const { rangeStart, symbol, number = '', unitName, ratePeriod = null } = match.groups ?? {};
+  const unit = parseUnit(symbol ?? unitName ?? '');
+  const factor = unit?.factor ?? 1;
+  const digits = /\d/.test(number) ? number : '1';
+  const [minimum, maximum] = [Number(rangeStart), Number(digits)];
+  const isRange = minimum < maximum && maximum <= minimum * MAX_RANGE_RATIO;
+  const statedNumber = isRange ? (minimum + maximum) / 2 : maximum;
+  return {
+    kind: unit?.kind ?? 'count',
+    magnitude: statedNumber * factor,
+    statedNumber,
+    unit: unit?.baseUnit ?? null,
+    ratePeriod,
+    precision: (isRange ? maximum - minimum : getLastDigitValue(digits)) * factor,
+    ...(rangeStart && { hedge: isRange ? 'approximate' : 'upper-bound' }),
+    ...getMatchRange(match),
+  };
 }
 
 function getLastDigitValue(digits: string): number {

@@ -34,6 +34,8 @@ const REWRITE_RULES: [RegExp, Replacer][] = [
   [/(?<=\d|hundred|\ba) grand\b(?! (?:jury|total))/g, () => ' thousand dollars'],
   // 40k
   [/(?<=\d)k\b/g, () => ' thousand'],
+  // $3.5m
+  [/(?<=[$£€][\d.]{1,6})(?:m|(bn?))\b/g, ([, billion]) => (billion ? ' billion' : ' million')],
   [LARGE_NUMBER_PATTERN, ([words]) => String(parseNumberWords(words))],
   // 9 oh 5
   [/(?<=\d)[ -]oh?[ -](\d)\b/g, ([, digit]) => ` 0${digit}`],
