@@ -111,6 +111,12 @@ CREATE TABLE "upload_parts" (
 	CONSTRAINT "upload_parts_file_id_part_number_pk" PRIMARY KEY("file_id","part_number")
 );
 --> statement-breakpoint
+CREATE TABLE "live_audio" (
+	"file_id" uuid NOT NULL,
+	"decoded_ms" integer NOT NULL,
+	CONSTRAINT "live_audio_file_id_pk" PRIMARY KEY("file_id")
+);
+--> statement-breakpoint
 CREATE TABLE "audit_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"occurred_at" timestamp with time zone DEFAULT now() NOT NULL,
@@ -132,6 +138,13 @@ CREATE TABLE "organizations" (
 	"retention_days" integer,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "organizations_domain_unique" UNIQUE("domain")
+);
+--> statement-breakpoint
+CREATE TABLE "plan_requests" (
+	"owner_id" uuid NOT NULL,
+	"plan" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "plan_requests_owner_id_pk" PRIMARY KEY("owner_id")
 );
 --> statement-breakpoint
 CREATE TABLE "profiles" (
@@ -157,7 +170,26 @@ CREATE TABLE "expired_files" (
 CREATE TABLE "review_orders" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
-	"change_sequence" bigint NOT NULL
+	"change_sequence" bigint NOT NULL,
+	"file_id" uuid NOT NULL,
+	"minutes" integer NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"currency" text NOT NULL,
+	"status" text NOT NULL,
+	"payment_ref" text,
+	"eta_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "review_payments" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"payer_id" uuid NOT NULL,
+	"payment_ref" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"currency" text NOT NULL,
+	"paid_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"delivered_at" timestamp with time zone,
+	"refunded_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "search_blocks" (
@@ -286,10 +318,14 @@ ALTER TABLE "identities" ADD CONSTRAINT "identities_owner_id_profiles_id_fk" FOR
 ALTER TABLE "devices" ADD CONSTRAINT "devices_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upload_parts" ADD CONSTRAINT "upload_parts_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_audio" ADD CONSTRAINT "live_audio_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_requests" ADD CONSTRAINT "plan_requests_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expired_files" ADD CONSTRAINT "expired_files_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_orders" ADD CONSTRAINT "review_orders_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_orders" ADD CONSTRAINT "review_orders_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_payments" ADD CONSTRAINT "review_payments_payer_id_profiles_id_fk" FOREIGN KEY ("payer_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_blocks" ADD CONSTRAINT "search_blocks_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_segments" ADD CONSTRAINT "search_segments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_titles" ADD CONSTRAINT "search_titles_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -317,6 +353,7 @@ CREATE INDEX "files_owner_id_change_sequence_id_index" ON "files" USING btree ("
 CREATE INDEX "audit_events_org_id_id_index" ON "audit_events" USING btree ("org_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "profiles_email_index" ON "profiles" USING btree ("email",("email_verified_at" is null));--> statement-breakpoint
 CREATE INDEX "review_orders_owner_id_change_sequence_id_index" ON "review_orders" USING btree ("owner_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "review_orders_file_id_index" ON "review_orders" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "search_blocks_file_id_index" ON "search_blocks" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "search_blocks_lexemes_index" ON "search_blocks" USING gin ("lexemes") WITH (gin_pending_list_limit=1024);--> statement-breakpoint
 CREATE INDEX "search_titles_owner_id_index" ON "search_titles" USING btree ("owner_id");--> statement-breakpoint

@@ -1,15 +1,24 @@
 import { getPrimaryLanguage } from '@quotepin/core';
+import { once } from 'es-toolkit';
 
 import type {
   AnalysisDocument,
   AnalysisTask,
+  Claim,
   ClaimSection,
   TranscriptAnalyzer,
 } from '../../adapters/analyzer/transcriptAnalyzer';
 
+import { addCorrection } from './addCorrection';
 import { findContradictions } from './contradictions/findContradictions';
+import { createExcerpts } from './excerpts/excerpt';
+import { collectFacts } from './facts/collectFacts';
 import { answerQuestion } from './question/answerQuestion';
+import { createPassageIndex } from './question/passageIndex';
+import { findKeyQuotes } from './summary/findKeyQuotes';
+import { summarizeDocuments } from './summary/summarizeDocuments';
 import { unloadTokenizer } from './text/tokenizer';
+import { splitTurns } from './text/turns';
 
 /** Creates the analyzer that needs no language model: every claim is a speaker's own sentence. */
 export function createExtractiveAnalyzer(): TranscriptAnalyzer {
@@ -29,12 +38,31 @@ export function createExtractiveAnalyzer(): TranscriptAnalyzer {
 }
 
 function runTask(task: AnalysisTask, documents: AnalysisDocument[]): ClaimSection[] {
+  const getTurns = once(() => documents.flatMap(splitTurns));
+  const getExcerpts = once(() => createExcerpts(getTurns()));
+  const getPassageIndex = once(() => createPassageIndex(getTurns()));
+  const addCorrections = (claims: Claim[]): Claim[] =>
+    claims.map(claim => addCorrection(claim, getTurns()));
+
   switch (task.mode) {
     case 'question':
-      return [{ heading: null, claims: answerQuestion(task.prompt, documents) }];
+      return [{ heading: null, claims: answerQuestion(task.prompt, getPassageIndex()) }];
+    case 'summary':
+      return summarizeDocuments(getExcerpts()).map(({ heading, claims }) => ({
+        heading,
+        claims: addCorrections(claims),
+      }));
+    case 'quotes':
+      return [{ heading: null, claims: addCorrections(findKeyQuotes(getExcerpts())) }];
     case 'contradictions':
       return [{ heading: null, claims: findContradictions(documents) }];
-    default:
-      return [];
+    case 'template':
+      return task.sections.map(section => ({
+        heading: section.heading,
+        claims:
+          'question' in section
+            ? answerQuestion(section.question, getPassageIndex())
+            : addCorrections(collectFacts(section.factKind, getExcerpts())),
+      }));
   }
 }

@@ -1,23 +1,85 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, sumBy } from 'es-toolkit';
 
-import type { AnalysisDocument, Claim } from '../../../adapters/analyzer/transcriptAnalyzer';
+import type { Claim } from '../../../adapters/analyzer/transcriptAnalyzer';
+import { addCorrection } from '../addCorrection';
+import { createExcerpts } from '../excerpts/excerpt';
+import { findMainPoints } from '../summary/summarizeDocuments';
+import { getContentStems } from '../text/contentWords';
 import { createClaim } from '../text/createClaim';
-import { isWord, tokenizeSentences } from '../text/tokenizer';
-import { splitTurns } from '../text/turns';
+import { isSelfContained, shortenQuestion } from '../text/selfContained';
+import type { Sentence } from '../text/sentences';
 
-export function answerQuestion(prompt: string, documents: AnalysisDocument[]): Claim[] {
-  const terms = tokenizeSentences(prompt)
-    .flat()
-    .filter(token => isWord(token) && !token.isStopWord);
-  const candidates = documents
-    .flatMap(splitTurns)
-    .filter(turn => !turn.sentences.at(-1)?.isQuestion)
-    .map(turn => {
-      const tokens = [...turn.questionSentences, ...turn.sentences].flatMap(({ tokens }) => tokens);
-      const stems = new Set(tokens.map(token => token.stem));
-      return { turn, matchCount: terms.filter(term => stems.has(term.stem)).length };
-    });
-  const best = maxBy(candidates, candidate => candidate.matchCount);
-  if (!best || best.matchCount * 2 <= terms.length) return [];
-  return [createClaim(best.turn.sentences, best.turn.questionSentences)];
+import { matchTerm, type TermMatch } from './matchTerm';
+import { parseQuery, type Query } from './parseQuery';
+import type { Passage, PassageIndex } from './passageIndex';
+import { MAX_CITED_SEGMENTS, selectPassages } from './selectPassages';
+
+const MAX_ANSWER_SENTENCES = 3;
+
+/** Returns the answers to `prompt`, best first, or none when the transcripts do not answer it. */
+export function answerQuestion(prompt: string, index: PassageIndex): Claim[] {
+  const query = parseQuery(prompt, index.speakers);
+  const claims = query.terms.length > 0 ? findAnswers(query, index) : findOverview(query, index);
+  return limitCitedSegments(claims.map(claim => addCorrection(claim, index.turns)));
+}
+
+function findAnswers(query: Query, index: PassageIndex): Claim[] {
+  const matches = query.terms.map(term => matchTerm(term, index));
+  return selectPassages(query, matches, index.passages).map(passage =>
+    createAnswer(passage, query, matches)
+  );
+}
+
+/** Answers a question that names no subject: "What was discussed?" or "What did Ann say?" */
+function findOverview({ kind, speakers }: Query, { turns }: PassageIndex): Claim[] {
+  if (kind !== 'discussion') return [];
+  const speakerTurns = turns.filter(
+    turn => speakers.length === 0 || speakers.includes(turn.speaker)
+  );
+  return findMainPoints(createExcerpts(speakerTurns), MAX_CITED_SEGMENTS);
+}
+
+/** Quotes the run of sentences in `passage` that starts with, and holds, the most of the question. */
+function createAnswer(passage: Passage, { answerType }: Query, matches: TermMatch[]): Claim {
+  function getCoverage(sentences: Sentence[]): number {
+    const stems = [...getContentStems(sentences)];
+    return sumBy(matches, match => match.weight * match.getStrength(stems));
+  }
+
+  const runs = passage.sentences.map((_, index) => ({
+    sentences: takeAnswerSentences(passage.sentences.slice(index)),
+    question: index === 0 ? shortenQuestion(passage.questionSentences) : [],
+  }));
+  const typedRuns = runs.filter(run => answerType && run.sentences.some(answerType.isStatedIn));
+  const { sentences = [], question = [] } =
+    maxBy(
+      typedRuns.length > 0 ? typedRuns : runs,
+      run =>
+        getCoverage([...run.question, ...run.sentences]) +
+        getCoverage([...run.question, ...run.sentences.slice(0, 1)])
+    ) ?? {};
+  const needsQuestion =
+    !sentences.slice(0, 1).every(isSelfContained) ||
+    getCoverage([...question, ...sentences]) > getCoverage(sentences);
+  return createClaim(sentences, needsQuestion ? question : []);
+}
+
+/** Takes the first sentences that fit both limits, and at least one. */
+function takeAnswerSentences(sentences: Sentence[]): Sentence[] {
+  const segmentIds = new Set<string>();
+  return sentences.slice(0, MAX_ANSWER_SENTENCES).filter((sentence, index) => {
+    for (const { segment } of sentence.parts) segmentIds.add(segment.id);
+    return index === 0 || segmentIds.size <= MAX_CITED_SEGMENTS;
+  });
+}
+
+function limitCitedSegments(claims: Claim[]): Claim[] {
+  const keptClaims: Claim[] = [];
+  for (const claim of claims) {
+    const references = claim.references.slice(0, MAX_CITED_SEGMENTS);
+    const citedCount = sumBy(keptClaims, keptClaim => keptClaim.references.length);
+    if (citedCount + references.length <= MAX_CITED_SEGMENTS)
+      keptClaims.push({ ...claim, references });
+  }
+  return keptClaims;
 }

@@ -11,6 +11,7 @@ const WORD_ORDER_PATTERNS = [
   new RegExp(`^${LEAD_IN}(?:\\w+ )?${QUESTION_WORD} (?!(?:i|you|he|she|it|we|they|the|a)\\b)`),
   new RegExp(`^${LEAD_IN}${AUXILIARY} (?:not )?${SUBJECT}\\b`),
   new RegExp(`\\b(?:when|where|why|how) ${AUXILIARY} ${SUBJECT}\\b`),
+  /\bis that (?:right|correct)$|^and (?:the|your) \w+(?: \w+)?$/,
   /\b(?:do|did|are|were|have|can|could|would) you\b/,
 ];
 

@@ -52,7 +52,8 @@ export function getStem(word: string): string {
 /** Returns the tokens of each sentence of `text`, without whitespace tokens. */
 export function tokenizeSentences(text: string): Token[][] {
   const { its, readDoc } = loadTokenizer().nlp;
-  const document = readDoc(text);
+  const inputText = prepareText(text);
+  const document = readDoc(inputText);
   const normals = document.tokens().out(its.normal);
   const lemmas = document.tokens().out(its.lemma as ItsFunction<string>);
   const partsOfSpeech = document.tokens().out(its.pos) as PartOfSpeech[];
@@ -63,11 +64,12 @@ export function tokenizeSentences(text: string): Token[][] {
     .tokens()
     .out()
     .map((tokenText, index): Token => {
-      const offset = Math.max(text.indexOf(tokenText, searchOffset), searchOffset);
+      const offset = Math.max(inputText.indexOf(tokenText, searchOffset), searchOffset);
       searchOffset = offset + tokenText.length;
-      const lemma = (lemmas[index] ?? tokenText).toLowerCase();
+      // A possessive before punctuation stays one token.
+      const lemma = (lemmas[index] ?? tokenText).toLowerCase().replace(/(?<=.)'s$/, '');
       return {
-        text: tokenText,
+        text: text.slice(offset, searchOffset),
         normal: normals[index] ?? lemma,
         lemma,
         stem: getStem(lemma),
@@ -79,9 +81,39 @@ export function tokenizeSentences(text: string): Token[][] {
 
   const spans = document.sentences().out(its.span) as [number, number][];
   return spans
-    .map(([firstIndex, lastIndex]) => tokens.slice(firstIndex, lastIndex + 1))
+    .map(([firstIndex, lastIndex]) =>
+      tokens.slice(firstIndex, lastIndex + 1).flatMap(splitFirstPersonContraction)
+    )
     .map(sentenceTokens => sentenceTokens.filter(token => token.text.trim() !== ''))
-    .filter(sentenceTokens => sentenceTokens.length > 0);
+    .filter(sentenceTokens => sentenceTokens.some(isWord));
+}
+
+/** Rewrites what wink-nlp misreads. Every character keeps its offset. */
+function prepareText(text: string): string {
+  return (
+    text
+      // Its patterns take quadratic time on a long run without spaces, which is not speech.
+      .replace(/\S{100,}/g, run => ' '.repeat(run.length))
+      .replaceAll('’', "'")
+      // It reads every "no." as the abbreviation of "number", which does not end a sentence.
+      .replace(/\b(no)\.(?! ?\d|\.)/gi, '$1!')
+  );
+}
+
+/** wink-nlp splits the other contractions, and tags "I'm" as a name. */
+function splitFirstPersonContraction(token: Token): Token[] {
+  if (token.normal !== "i'm") return [token];
+  const { text, offset } = token;
+  const pronoun = { normal: 'i', lemma: 'i', stem: 'i', partOfSpeech: 'PRON' } as const;
+  const auxiliary = { normal: 'am', lemma: 'be', stem: 'be', partOfSpeech: 'AUX' } as const;
+  return [
+    { ...pronoun, text: text.slice(0, 1), offset, isStopWord: true },
+    { ...auxiliary, text: text.slice(1), offset: offset + 1, isStopWord: true },
+  ];
+}
+
+export function tokenizeWords(text: string): Token[] {
+  return tokenizeSentences(text).flat().filter(isWord);
 }
 
 export function isWord(token: Token): boolean {

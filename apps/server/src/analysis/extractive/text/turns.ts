@@ -28,7 +28,8 @@ export function splitTurns(document: AnalysisDocument): Turn[] {
       : previousSentence?.isQuestion === sentence.isQuestion;
     if (isAdjacent && isSameTurn) turns.at(-1)?.sentences.push(sentence);
     else {
-      const questionSentences = isAdjacent ? findOpenQuestion(turns, sentence.speaker) : [];
+      const isReply = isAdjacent && !sentence.normalText.startsWith('objection');
+      const questionSentences = isReply ? findOpenQuestion(turns, sentence.speaker) : [];
       turns.push({ speaker: sentence.speaker, sentences: [sentence], questionSentences });
     }
     previousSentence = sentence;

@@ -1,0 +1,21 @@
+import { findSenses } from '../lexicon/wordNet';
+import { isPersonNoun, isPlaceNoun, isTimeNoun } from '../lexicon/wordSenses';
+import { isContentWord } from '../text/contentWords';
+import type { Sentence } from '../text/sentences';
+import type { Token } from '../text/tokenizer';
+
+const TITLE_PATTERN = /^(?:mr|mrs|ms|dr|mister|professor)\.?$/;
+const CAPITALIZED_PATTERN = /^\p{Lu}.*\p{Ll}/u;
+
+/** Returns the words of `sentence` that name a person or an organization. */
+export function findNameTokens({ tokens }: Sentence): Token[] {
+  return tokens.filter((token, index) => {
+    if (!isContentWord(token)) return false;
+    if (TITLE_PATTERN.test(tokens[index - 1]?.normal ?? '')) return true;
+    if (!CAPITALIZED_PATTERN.test(token.text) || token.partOfSpeech !== 'PROPN') return false;
+    // Every sentence starts with a capital, and "Exhibit 4" is a label.
+    const isAmbiguous = index === 0 || tokens[index + 1]?.partOfSpeech === 'NUM';
+    if (isAmbiguous) return findSenses(token.lemma).length === 0 || isPersonNoun(token);
+    return !isTimeNoun(token) && !isPlaceNoun(token);
+  });
+}

@@ -1,0 +1,125 @@
+import { describe, expect, it } from 'vitest';
+
+import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
+import { splitTurns } from '../text/turns';
+
+import { answerQuestion } from './answerQuestion';
+import { createPassageIndex } from './passageIndex';
+
+const INTERVIEW = [
+  ['Counsel', 'Who drafted the contract?'],
+  ['Ann Lee', 'A lawyer in town.'],
+  ['Counsel', 'When was the contract signed?'],
+  ['Ann Lee', 'March 3rd.'],
+  ['Counsel', 'When did your father pass away?'],
+  ['Ann Lee', 'In 2019.'],
+];
+
+function findClaims(prompt, ...transcripts) {
+  const turns = transcripts.flatMap(transcript => splitTurns(createAnalysisDocument(transcript)));
+  return answerQuestion(prompt, createPassageIndex(turns));
+}
+
+function findQuotes(prompt, ...transcripts) {
+  return findClaims(prompt, ...transcripts).flatMap(claim =>
+    claim.references.map(({ quote }) => quote)
+  );
+}
+
+it('cites only the reply to the matching question', () => {
+  expect(findQuotes('When was the contract signed?', INTERVIEW)).toEqual(['March 3rd.']);
+});
+
+it('shows a short answer with its question', () => {
+  const [claim] = findClaims('When was the contract signed?', INTERVIEW);
+  expect(claim.text).toBe('Ann Lee: March 3rd. (asked “When was the contract signed?”)');
+});
+
+it('matches a paraphrase', () => {
+  expect(findQuotes('When did her parent die?', INTERVIEW)).toEqual(['In 2019.']);
+});
+
+it.each(['Was the warehouse insured?', 'How much did the contract cost?', 'When?', '?!'])(
+  'declines "%s"',
+  prompt => {
+    expect(findClaims(prompt, INTERVIEW)).toEqual([]);
+  }
+);
+
+it('answers from a transcript without punctuation', () => {
+  const transcript = [
+    ['Speaker 1', 'when was the contract signed'],
+    ['Speaker 2', 'march third'],
+    ['Speaker 1', 'who was there'],
+    ['Speaker 2', 'my sister'],
+  ];
+  expect(findQuotes('When was the contract signed?', transcript)).toEqual(['march third']);
+});
+
+it('cites the answer in each file', () => {
+  const otherInterview = [['Tom Lee', 'We signed the contract on March 17th.']];
+  expect(findQuotes('When was the contract signed?', INTERVIEW, otherInterview)).toEqual([
+    'March 3rd.',
+    'We signed the contract on March 17th.',
+  ]);
+});
+
+it('prefers the speaker that the question names', () => {
+  const otherInterview = [['Tom Lee', 'I signed the contract on March 17th.']];
+  expect(findQuotes('When did Tom Lee sign the contract?', INTERVIEW, otherInterview)).toEqual([
+    'I signed the contract on March 17th.',
+  ]);
+});
+
+it('adds the correction of an answer that the speaker withdrew', () => {
+  const transcript = [
+    ['Counsel', 'How many pallets were delivered?'],
+    ['Ann', 'Six pallets.'],
+    ['Counsel', 'Look at the list.'],
+    ['Ann', 'Sorry, make that nine.'],
+  ];
+  expect(findQuotes('How many pallets were delivered?', transcript)).toEqual([
+    'Six pallets.',
+    'Sorry, make that nine.',
+  ]);
+});
+
+it('cites at most five segments', () => {
+  const transcripts = Array(8).fill([
+    ['Ann', 'The contract was signed'],
+    ['Ann', 'on March 3rd.'],
+  ]);
+  expect(findQuotes('When was the contract signed?', ...transcripts)).toHaveLength(4);
+});
+
+it("answers a question without a subject with the named speaker's main points", () => {
+  const transcript = [
+    ['Ann', 'The boiler failed in December.'],
+    ['Bob', 'The plumber replaced the valve.'],
+  ];
+  expect(findQuotes('What did Bob say?', transcript)).toEqual(['The plumber replaced the valve.']);
+});
+
+describe('in a long meeting', () => {
+  const otherTurns = Array(60)
+    .fill([
+      ['Ann', 'The car park needs new lamps near the gate.'],
+      ['Bob', 'The caretaker will order them from the depot.'],
+    ])
+    .flat();
+  const budgetTurns = [
+    ['Ann', 'The budget has shrunk by a third.'],
+    ['Bob', 'Salaries take most of the budget.'],
+    ['Ann', 'A grant could restore the budget.'],
+  ];
+  const meeting = [...otherTurns, ...budgetTurns, ...otherTurns];
+
+  it('cites the discussion of a topic first', () => {
+    const quotes = findQuotes('What was said about the budget?', meeting);
+    expect(quotes.slice(0, 3).sort()).toEqual(budgetTurns.map(([, text]) => text).sort());
+  });
+
+  it('declines a topic that was not discussed', () => {
+    expect(findClaims('What was said about the volcano?', meeting)).toEqual([]);
+  });
+});

@@ -1,0 +1,85 @@
+import { sumBy, takeRightWhile, uniq, uniqBy } from 'es-toolkit';
+
+import type { AnalysisDocument } from '../../../adapters/analyzer/transcriptAnalyzer';
+import { findPhrasalVerbs } from '../lexicon/phrasalVerbs';
+import type { Word } from '../lexicon/wordSenses';
+import { createSimilarityMeasure, type SimilarityMeasure } from '../lexicon/wordSimilarity';
+import { getContentWords } from '../text/contentWords';
+import type { Sentence } from '../text/sentences';
+import { getStem } from '../text/tokenizer';
+import type { Turn } from '../text/turns';
+
+/** The unit of retrieval: a turn, or a part of a long turn. */
+export interface Passage extends Turn {
+  document: AnalysisDocument | undefined;
+  /** The segment in which the passage starts. */
+  segmentId: string | undefined;
+  tokenCount: number;
+  /** The stems of the content words, with repeats. */
+  stems: string[];
+  questionStems: string[];
+  /** True when the passage only asks a question, and so answers none. */
+  isQuestion: boolean;
+}
+
+export interface PassageIndex {
+  turns: Turn[];
+  /** The passages of all documents, in order. */
+  passages: Passage[];
+  speakers: string[];
+  vocabulary: Word[];
+  measureSimilarity: SimilarityMeasure;
+}
+
+const MAX_PASSAGE_TOKENS = 90;
+/** An initialism transcribed letter by letter: `F.B.I.`, `f. b. i.` or `F_B_I_`. */
+const SPELLED_WORD_PATTERN = /\b(?:[a-z][._] ?){2,}/gi;
+
+export function createPassageIndex(turns: Turn[]): PassageIndex {
+  const passages = turns.flatMap(splitTurn).map(turn => ({
+    ...turn,
+    document: turn.sentences[0]?.document,
+    segmentId: turn.sentences[0]?.parts[0]?.segment.id,
+    tokenCount: sumBy(turn.sentences, sentence => sentence.tokens.length),
+    stems: getWords(turn.sentences).map(word => word.stem),
+    questionStems: getWords(turn.questionSentences).map(word => word.stem),
+    isQuestion: turn.sentences.every(sentence => sentence.isQuestion),
+  }));
+  const words = getWords(turns.flatMap(turn => turn.sentences));
+  return {
+    turns,
+    passages,
+    speakers: uniq(turns.map(turn => turn.speaker)),
+    vocabulary: uniqBy(words, word => `${word.lemma} ${word.partOfSpeech}`),
+    measureSimilarity: createSimilarityMeasure(),
+  };
+}
+
+function getWords(sentences: Sentence[]): Word[] {
+  const phrasalVerbs = sentences.flatMap(sentence => findPhrasalVerbs(sentence.tokens));
+  return [...getContentWords(sentences), ...phrasalVerbs, ...sentences.flatMap(findSpelledWords)];
+}
+
+function findSpelledWords({ text }: Sentence): Word[] {
+  return (text.match(SPELLED_WORD_PATTERN) ?? []).map(letters => {
+    const lemma = letters.toLowerCase().replace(/[^a-z]/g, '');
+    return { lemma, stem: getStem(lemma), partOfSpeech: 'NOUN' };
+  });
+}
+
+/** Splits by length, and before a closing question. Only the first part keeps the turn's question. */
+function splitTurn(turn: Turn): Turn[] {
+  const parts: Turn[] = [{ ...turn, sentences: [] }];
+  let tokenCount = 0;
+  const [closingQuestion] = takeRightWhile(turn.sentences, sentence => sentence.isQuestion);
+  for (const sentence of turn.sentences) {
+    const isFull = tokenCount + sentence.tokens.length > MAX_PASSAGE_TOKENS;
+    if (tokenCount > 0 && (isFull || sentence === closingQuestion)) {
+      parts.push({ ...turn, sentences: [], questionSentences: [] });
+      tokenCount = 0;
+    }
+    parts.at(-1)?.sentences.push(sentence);
+    tokenCount += sentence.tokens.length;
+  }
+  return parts;
+}

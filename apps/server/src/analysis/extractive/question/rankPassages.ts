@@ -1,0 +1,84 @@
+import { orderBy, sumBy } from 'es-toolkit';
+
+import { asksForOtherType, hasAnswerType } from './answerTypes';
+import type { TermMatch } from './matchTerm';
+import type { Query } from './parseQuery';
+import type { Passage } from './passageIndex';
+
+export interface RankedPassage {
+  passage: Passage;
+  passageIndex: number;
+  /** From 0 to 1: the weighted share of the question's terms that the passage covers. */
+  score: number;
+}
+
+/** A follow-up such as "And the price?" leaves out words that were said shortly before. */
+const CONTEXT_FACTOR = 0.7;
+/** The distance at which the strength of such an earlier word has fallen to 1/e. */
+const CONTEXT_DECAY_TOKENS = 150;
+/** A term that is spoken elsewhere counts less against a passage than one that is never spoken. */
+const ELSEWHERE_FACTOR = 0.25;
+const OTHER_SPEAKER_FACTOR = 0.6;
+const OTHER_QUESTION_FACTOR = 0.85;
+const MISSING_ANSWER_TYPE_FACTOR = 0.6;
+/** Checking the answer type parses dates and numbers, which is too slow for every passage. */
+const MAX_TYPE_CHECKS = 50;
+
+/** Returns the passages that can answer, best first. */
+export function rankPassages(
+  query: Query,
+  matches: TermMatch[],
+  passages: Passage[]
+): RankedPassage[] {
+  const totalWeight = sumBy(matches, match => match.weight);
+  const termScores = matches.map(match =>
+    getStrengthsInContext(match, passages).map(strength => (strength * match.weight) / totalWeight)
+  );
+  const candidates = passages
+    .map((passage, passageIndex) => {
+      const coverage = sumBy(termScores, scores => scores[passageIndex] ?? 0);
+      const speakerFactor = matchesSpeakers(passage, query) ? 1 : OTHER_SPEAKER_FACTOR;
+      const questionFactor = asksForOtherType(passage, query.answerType)
+        ? OTHER_QUESTION_FACTOR
+        : 1;
+      return { passage, passageIndex, score: coverage * speakerFactor * questionFactor };
+    })
+    .filter(({ passage }) => !passage.isQuestion);
+
+  const { answerType } = query;
+  const checkedCandidates = sortByScore(candidates).map((candidate, rank) =>
+    !answerType || (rank < MAX_TYPE_CHECKS && hasAnswerType(candidate.passage, answerType))
+      ? candidate
+      : { ...candidate, score: candidate.score * MISSING_ANSWER_TYPE_FACTOR }
+  );
+  return sortByScore(checkedCandidates);
+}
+
+function getStrengthsInContext(match: TermMatch, passages: Passage[]): number[] {
+  const strengths = passages.map(({ stems, questionStems }) =>
+    match.getStrength([...questionStems, ...stems])
+  );
+  const minStrength = ELSEWHERE_FACTOR * Math.max(...strengths);
+  let contextStrength = 0;
+  return passages.map((passage, index) => {
+    if (passage.document !== passages[index - 1]?.document) contextStrength = 0;
+    const strength = strengths[index] ?? 0;
+    const strengthInContext = Math.max(strength, CONTEXT_FACTOR * contextStrength, minStrength);
+    const decay = Math.exp(-passage.tokenCount / CONTEXT_DECAY_TOKENS);
+    contextStrength = Math.max(strength, contextStrength) * decay;
+    return strengthInContext;
+  });
+}
+
+/** True when the question names no speaker, or the passage is by or about one that it names. */
+function matchesSpeakers(passage: Passage, { speakers, nameStems }: Query): boolean {
+  return (
+    speakers.length === 0 ||
+    speakers.includes(passage.speaker) ||
+    nameStems.some(stem => passage.stems.includes(stem) || passage.questionStems.includes(stem))
+  );
+}
+
+function sortByScore(candidates: RankedPassage[]): RankedPassage[] {
+  return orderBy(candidates, ['score'], ['desc']);
+}
