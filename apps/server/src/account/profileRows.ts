@@ -5,6 +5,7 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { type Database, getOnlyRow } from '../db/database';
 import type { OwnerTransaction } from '../db/ownerTransaction';
 import { type ProfileRow, profiles } from '../db/tables/profiles';
+import { ApiError } from '../http/apiError';
 
 type NewProfile = Partial<typeof profiles.$inferInsert> & { email: string };
 
@@ -31,10 +32,12 @@ export async function insertProfile(
   return profile;
 }
 
-export function updateProfile(
+export async function updateProfile(
   { database, owner, changeSequence }: OwnerTransaction,
   changes: PgUpdateSetSource<typeof profiles>
 ): Promise<ProfileRow> {
+  // A request that was authenticated before the deletion must not write content back.
+  if (owner.deletedAt) throw new ApiError('account_deleted', 'The account was deleted');
   return database
     .update(profiles)
     .set({ ...changes, changeSequence })

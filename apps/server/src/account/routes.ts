@@ -11,12 +11,14 @@ import { runOwnerTransaction } from '../db/ownerTransaction';
 import type { Dependencies } from '../dependencies';
 import {
   type App,
+  BINARY_RESPONSES,
   describeJsonBody,
   describeJsonResponses,
   NO_CONTENT_RESPONSES,
 } from '../http/openApi';
 import { deleteAccount } from './deleteAccount';
 import { listDevices, signOutDevice } from './deviceRows';
+import { createAccountArchive } from './export/createAccountArchive';
 import { getAccount, getProfile } from './getAccount';
 import { updateProfile } from './profileRows';
 
@@ -41,6 +43,13 @@ const deleteAccountRoute = createRoute({
   summary: 'Delete the account and queue the purge of its data',
   request: { body: describeJsonBody(deleteAccountRequestSchema) },
   responses: NO_CONTENT_RESPONSES,
+});
+
+const exportAccountRoute = createRoute({
+  method: 'get',
+  path: '/account/export',
+  summary: 'Download the originals, transcripts and analyses as a ZIP archive',
+  responses: BINARY_RESPONSES,
 });
 
 const listDevicesRoute = createRoute({
@@ -79,6 +88,15 @@ export function registerAccountRoutes(app: App, dependencies: Dependencies): voi
     );
     return context.body(null, 204);
   });
+
+  app.openapi(exportAccountRoute, context =>
+    context.body(createAccountArchive(dependencies, context.var.session), 200, {
+      'Content-Type': 'application/zip',
+      'Content-Disposition': 'attachment; filename="Quotepin-export.zip"',
+      // Without this header, @hono/node-server ends a stream that fails at once as a success.
+      'Transfer-Encoding': 'chunked',
+    })
+  );
 
   app.openapi(listDevicesRoute, async context =>
     context.json({ devices: await listDevices(database, context.var.session) }, 200)
