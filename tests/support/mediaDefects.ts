@@ -1,4 +1,4 @@
-import { appendFile, readFile, stat, truncate } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 
 import { createFilteredFile } from './mediaFixtures';
 
@@ -147,8 +147,8 @@ export const MEDIA_DEFECTS: MediaDefect[] = [
     name: 'an ADTS recording that ends inside a frame',
     async createFile() {
       const path = await createFilteredFile(CONTRACT, 'aac');
-      await truncate(path, (await stat(path)).size - 5);
-      return path;
+      await writeFile(`${path}.truncated`, (await readFile(path)).subarray(0, -5));
+      return `${path}.truncated`;
     },
     durationSec: 6,
     sentences: [['contract', 0]],
@@ -157,8 +157,9 @@ export const MEDIA_DEFECTS: MediaDefect[] = [
     name: 'a sample rate and a channel count that change in the middle',
     async createFile() {
       const path = await createFilteredFile(CONTRACT, 'aac', ['-ar', '48000', '-ac', '2']);
-      await appendFile(path, await readFile(await createFilteredFile('[1]aresample=24000', 'aac')));
-      return path;
+      const monoPath = await createFilteredFile('[1]aresample=24000', 'aac');
+      await writeFile(`${path}.joined`, [await readFile(path), await readFile(monoPath)]);
+      return `${path}.joined`;
     },
     durationSec: 9,
     sentences: [

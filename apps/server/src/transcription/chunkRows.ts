@@ -37,6 +37,11 @@ export function countChunks(
     .then(getOnlyRow);
 }
 
+/** The chunks are the checkpoint of the decode: a run that has them is never decoded again. */
+export async function hasChunks(database: Database, runId: string): Promise<boolean> {
+  return (await countChunks(database, runId)).chunkCount > 0;
+}
+
 /** Enqueues a job for each chunk that has no words yet, or the assembly when there is none. */
 export async function enqueueRemainingJobs(
   jobQueue: JobQueue,

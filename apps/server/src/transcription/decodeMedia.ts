@@ -11,6 +11,7 @@ import { findFile, updateFile } from '../files/fileRows';
 import { enqueueDecodeMedia } from '../jobs/enqueueDecodeMedia';
 import type { FilePayload } from '../jobs/payloads';
 import { decodeAudio, type DecodedAudio, writePlaybackCopy } from './audio/decodeAudio';
+import { hasChunks } from './chunkRows';
 import { failRun } from './endRun';
 import { type ActiveRun, findActiveRun, getRunPayload, updateActiveRun } from './runRows';
 import { startRecognition } from './startRecognition';
@@ -88,7 +89,7 @@ export async function decodeMedia(
   signal: AbortSignal
 ): Promise<void> {
   const activeRun = await openRun(dependencies, payload);
-  if (!activeRun) return;
+  if (!activeRun || (await hasChunks(dependencies.database, activeRun.run.id))) return;
   const { file } = activeRun;
   try {
     await dependencies.mediaStore.readObjectByPath(getOriginalKey(file), async path => {

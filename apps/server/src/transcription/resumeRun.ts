@@ -9,7 +9,7 @@ import { getFile, updateFile } from '../files/fileRows';
 import { enqueueDecodeMedia } from '../jobs/enqueueDecodeMedia';
 import type { JobQueue } from '../jobs/jobQueue';
 import { reserveMinutes } from '../usage/usageLedger';
-import { countChunks, enqueueRemainingJobs } from './chunkRows';
+import { enqueueRemainingJobs, hasChunks } from './chunkRows';
 import { type ActiveRun, getRunPayload } from './runRows';
 
 /** A file in the trash does not take minutes from the others. */
@@ -24,8 +24,8 @@ export async function continueRun(
   transaction: OwnerTransaction,
   { file, run }: ActiveRun
 ): Promise<FileRow> {
-  const { chunkCount } = await countChunks(transaction.database, run.id);
-  const minutes = chunkCount > 0 ? getBillableMinutes(file.durationSec) : 0;
+  const hasSpeech = await hasChunks(transaction.database, run.id);
+  const minutes = hasSpeech ? getBillableMinutes(file.durationSec) : 0;
   if (await reserveMinutes(transaction, file.id, minutes)) {
     await enqueueRemainingJobs(jobQueue, transaction, getRunPayload({ file, run }));
     return updateFile(transaction, file.id, { status: 'transcribing', isWaitingForMinutes: false });
@@ -52,7 +52,7 @@ export async function resumeFile(
     .select()
     .from(transcriptionRuns)
     .where(eq(transcriptionRuns.fileId, fileId));
-  const isDecoded = run && (await countChunks(database, run.id)).chunkCount > 0;
+  const isDecoded = run && (await hasChunks(database, run.id));
   if (isDecoded) return continueRun(jobQueue, transaction, { file, run });
   await enqueueDecodeMedia(jobQueue, transaction, file);
   return file;

@@ -5,8 +5,12 @@ import { measureFrameLevels } from './frameLevels';
 import { readSamples, SAMPLES_PER_MS } from './pcmFile';
 import { getDurationMs, listBlocks } from './timeSpans';
 
-/** Unrelated voices correlate near 0, and two microphones in one room well above this value. */
-const MIN_SHARED_SOUND_CORRELATION = 0.3;
+// Unrelated channels correlate by chance, with a standard error of about 1 / sqrt(frameCount). The
+// threshold is a multiple of that, so a longer recording reveals weaker bleed.
+const STANDARD_ERROR_COUNT = 5;
+const MIN_CORRELATION_THRESHOLD = 0.05;
+const MAX_CORRELATION_THRESHOLD = 0.3;
+
 const LEVEL_CHANGE_FRAME_COUNT = 2;
 /** Keeps one onset that two channels share by chance from deciding the correlation. */
 const MAX_LEVEL_CHANGE_DB = 10;
@@ -31,7 +35,7 @@ function getLevelChange(levels: Uint8Array, frameIndex: number): number {
 }
 
 /** Correlates the changes in level, which depend on neither gain, phase nor a short delay. */
-function hasSharedSound(first: Channel, second: Channel): boolean {
+function getLevelCorrelation(first: Channel, second: Channel): number {
   let product = 0;
   let firstEnergy = 0;
   let secondEnergy = 0;
@@ -42,7 +46,16 @@ function hasSharedSound(first: Channel, second: Channel): boolean {
     firstEnergy += firstChange * firstChange;
     secondEnergy += secondChange * secondChange;
   }
-  return product > MIN_SHARED_SOUND_CORRELATION * Math.sqrt(firstEnergy * secondEnergy);
+  return product === 0 ? 0 : product / Math.sqrt(firstEnergy * secondEnergy);
+}
+
+function hasSharedSound(first: Channel, second: Channel): boolean {
+  const threshold = clamp(
+    STANDARD_ERROR_COUNT / Math.sqrt(first.levels.length),
+    MIN_CORRELATION_THRESHOLD,
+    MAX_CORRELATION_THRESHOLD
+  );
+  return getLevelCorrelation(first, second) > threshold;
 }
 
 /** Reads `span` of the weighted sum of `channels`. */

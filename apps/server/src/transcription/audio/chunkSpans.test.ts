@@ -9,14 +9,12 @@ import { getDurationMs } from './timeSpans';
 const createLevels = durationMs => new Uint8Array(durationMs / FRAME_DURATION_MS).fill(60);
 
 const durationArbitrary = fc.integer({ min: 1, max: 5000 }).map(count => count * FRAME_DURATION_MS);
-const spansArbitrary = fc
-  .array(durationArbitrary, { maxLength: 8 })
-  .map(durations =>
-    durations.map((durationMs, index) => ({
-      startMs: index * 120_000,
-      endMs: index * 120_000 + durationMs,
-    }))
-  );
+const spansArbitrary = fc.array(durationArbitrary, { maxLength: 8 }).map(durations =>
+  durations.map((durationMs, index) => ({
+    startMs: index * 120_000,
+    endMs: index * 120_000 + durationMs,
+  }))
+);
 
 function checkChunks(isValid) {
   const levels = createLevels(1_000_000);

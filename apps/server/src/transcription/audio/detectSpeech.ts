@@ -3,7 +3,7 @@ import { FRAME_DURATION_MS } from './frameLevels';
 
 /** Speech falls to the noise floor at least once in this time; a steady sound does not. */
 const NOISE_WINDOW_FRAME_COUNT = 2000 / FRAME_DURATION_MS;
-const MIN_LEVEL_ABOVE_NOISE_DB = 7;
+const MIN_LEVEL_ABOVE_NOISE_DB = 5;
 /** Shorter than any syllable, longer than a click. */
 const MIN_SYLLABLE_FRAME_COUNT = 80 / FRAME_DURATION_MS;
 /** Keeps the weak consonants around the detected syllables. */

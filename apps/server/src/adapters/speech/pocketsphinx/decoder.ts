@@ -14,9 +14,12 @@ const PRONUNCIATION_SUFFIX_PATTERN = /\(\d+\)$/;
 const SEARCH_OPTIONS = {
   // The library's own silence removal would shift the word times.
   '-remove_silence': 'no',
-  // A narrower search without the second pass halves the time at almost the same error rate.
-  '-maxhmmpf': '3000',
+  // A single pass with tighter pruning is much faster, at almost the same error rate.
   '-fwdflat': 'no',
+  '-maxhmmpf': '3000',
+  '-maxwpf': '8',
+  '-pbeam': '1e-34',
+  '-lpbeam': '1e-28',
 };
 
 /** Its calls block the thread, so it belongs in a child process. */
