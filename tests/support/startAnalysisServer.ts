@@ -1,11 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
-import type { AnalysisResponse } from '@quotepin/contracts';
 import { onTestFinished } from 'vitest';
 
 import { seedReadyFile, type Turn } from './seedReadyFile';
 import { startTestServer } from './testServer';
-import { waitUntil } from './waitUntil';
 
 /** Starts a server for the current test, with the analyzer that `environment` selects. */
 export async function startAnalysisServer(environment: Record<string, string>) {
@@ -21,12 +17,8 @@ export async function startAnalysisServer(environment: Record<string, string>) {
         client.profile.id,
         turns
       );
-      const id = randomUUID();
-      await client.fetchJson('POST', '/analyses', { id, mode: 'summary', fileIds: [file.id] });
-      return waitUntil(async () => {
-        const response = await client.fetchJson<AnalysisResponse>('GET', `/analyses/${id}`);
-        return response.analysis.status !== 'pending' && { ...response, client, segments };
-      });
+      const response = await client.runAnalysis({ mode: 'summary', fileIds: [file.id] });
+      return { ...response, client, segments };
     },
   };
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type {
+  AnalysisResponse,
+  CreateAnalysisRequest,
   CreateFileRequest,
   CreateFileResponse,
   FileResponse,
@@ -33,6 +35,8 @@ export interface TestClient extends SignInResponse {
   ): Promise<MediaFile>;
   /** Waits until the file is ready, has failed, or is waiting for minutes. */
   waitForTranscription(fileId: string, timeoutMs?: number): Promise<MediaFile>;
+  /** Starts an analysis and waits until it is done or has failed. */
+  runAnalysis(request: Omit<CreateAnalysisRequest, 'id'>): Promise<AnalysisResponse>;
 }
 
 export function createTestEmail(): string {
@@ -106,6 +110,14 @@ export function createTestClient(serverUrl: string, signInResponse: SignInRespon
           (file.status === 'ready' || file.status === 'failed' || file.isWaitingForMinutes) && file
         );
       }, timeoutMs),
+    async runAnalysis(request) {
+      const id = randomUUID();
+      await client.fetchJson('POST', '/analyses', { ...request, id });
+      return waitUntil(async () => {
+        const response = await client.fetchJson<AnalysisResponse>('GET', `/analyses/${id}`);
+        return response.analysis.status !== 'pending' && response;
+      });
+    },
   };
   return client;
 }

@@ -4,8 +4,8 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { createThemedStyles, useThemeName } from './design/theme';
 import { ToastProvider } from './design/Toast';
+import { createThemedStyles, useThemeName } from './design/theme';
 import { createI18n } from './i18n/createI18n';
 import { AuthGate, type AuthGateProps } from './navigation/AuthGate';
 

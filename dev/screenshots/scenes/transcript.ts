@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 
 import type { TranscriptResponse } from '@quotepin/contracts';
 
@@ -6,7 +7,6 @@ import { locateLabel, locateText } from '../../../tests/support/browser';
 import { createSpeechFile } from '../../../tests/support/mediaFixtures';
 import { uploadSamples } from '../../samples/uploadSamples';
 import type { SceneContext } from '../scene';
-import { readFile } from 'node:fs/promises';
 
 export async function captureTranscript({
   page,

@@ -9,8 +9,8 @@ import { Text } from '../design/Text';
 import { gap } from '../design/tokens';
 import { formatDateTime } from '../i18n/formatDate';
 import { useAppNavigation } from '../navigation/routes';
-import { useAnalysisState } from './analysisState';
 import { AnalysisStatusLabel } from './AnalysisStatusLabel';
+import { useAnalysisState } from './analysisState';
 import { getAnalysisTitle } from './describeAnalysis';
 import { MODE_ICONS } from './modeIcons';
 

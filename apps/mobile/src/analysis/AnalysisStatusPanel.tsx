@@ -10,8 +10,8 @@ import { useToast } from '../design/Toast';
 import { describeErrorCode } from '../i18n/describeError';
 import { useAppNavigation } from '../navigation/routes';
 import { useSession } from '../session/useSession';
-import { useAnalysisState } from './analysisState';
 import { AnalysisStatusLabel } from './AnalysisStatusLabel';
+import { useAnalysisState } from './analysisState';
 import { useRunAnalysis } from './useRunAnalysis';
 
 /** Explains an analysis that has no result, with the action that moves it on. */

@@ -9,9 +9,9 @@ import { ScreenBody, ScreenFooter } from '../design/Screen';
 import { TextField } from '../design/TextField';
 import { describeErrorCode } from '../i18n/describeError';
 import type { RouteParams } from '../navigation/routes';
-import type { AnalysisSettings } from './operations';
 import { ScopePanel } from './ScopePanel';
 import { TaskFields, type TaskInput } from './TaskFields';
+import type { AnalysisSettings } from './operations';
 import { useRunAnalysis } from './useRunAnalysis';
 import { useScopeCharacterCount } from './useScopeCharacterCount';
 

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 
 import { Icon } from '../design/Icon';
 import { Text } from '../design/Text';
+import { Touchable } from '../design/Touchable';
 import { createThemedStyles } from '../design/theme';
 import { gap, radius } from '../design/tokens';
-import { Touchable } from '../design/Touchable';
 import { useAppNavigation } from '../navigation/routes';
 import type { Source } from './loadResult';
 

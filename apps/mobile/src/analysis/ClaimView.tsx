@@ -8,8 +8,8 @@ import { Panel } from '../design/Panel';
 import { StatusLabel } from '../design/StatusLabel';
 import { Text } from '../design/Text';
 import { CitationChip } from './CitationChip';
-import type { Source } from './loadResult';
 import { SourceQuote } from './SourceQuote';
+import type { Source } from './loadResult';
 
 interface ClaimViewProps {
   claim: ResultClaim;

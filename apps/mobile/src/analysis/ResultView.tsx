@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Panel } from '../design/Panel';
 import { Text } from '../design/Text';
 import { ClaimView } from './ClaimView';
+import { SourceQuote } from './SourceQuote';
 import { describeCoverage } from './describeAnalysis';
 import type { AnalysisResult } from './loadResult';
-import { SourceQuote } from './SourceQuote';
 
 export function ResultView({ result }: { result: AnalysisResult }): ReactNode {
   const { t } = useTranslation();

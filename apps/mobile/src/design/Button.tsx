@@ -3,9 +3,9 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { createThemedStyles, useColors } from './theme';
 import { gap, padding, radius } from './tokens';
-import { Touchable } from './Touchable';
 
 const LABEL_COLORS = {
   filled: 'onAccent',

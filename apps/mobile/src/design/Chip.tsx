@@ -3,9 +3,9 @@ import { ScrollView, View } from 'react-native';
 
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { createThemedStyles } from './theme';
 import { gap, padding, radius } from './tokens';
-import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;

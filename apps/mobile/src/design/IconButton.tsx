@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Icon, type IconGlyph } from './Icon';
+import { Touchable } from './Touchable';
 import { createThemedStyles } from './theme';
 import { type ColorName, radius } from './tokens';
-import { Touchable } from './Touchable';
 
 export const FILLED_ICON_BUTTON_SIZE = 56;
 

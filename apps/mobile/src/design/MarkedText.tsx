@@ -2,8 +2,8 @@ import type { TextRange } from '@quotepin/core';
 import type { ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 
-import { splitTextRuns } from './splitTextRuns';
 import { Text, type TextProps } from './Text';
+import { splitTextRuns } from './splitTextRuns';
 import { createThemedStyles } from './theme';
 
 interface MarkedTextProps extends Omit<TextProps, 'children'> {

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
-import { gap } from './tokens';
 import { Touchable } from './Touchable';
+import { gap } from './tokens';
 
 interface MenuRowProps {
   label: string;

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { createThemedStyles } from './theme';
 import { gap, padding, radius } from './tokens';
-import { Touchable } from './Touchable';
 
 interface PanelProps {
   children: ReactNode;

@@ -9,9 +9,9 @@ import { MenuRow } from './MenuRow';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { TextField } from './TextField';
+import { Touchable } from './Touchable';
 import { createThemedStyles } from './theme';
 import { gap, padding, radius } from './tokens';
-import { Touchable } from './Touchable';
 
 const MAX_OPTIONS_WITHOUT_FILTER = 20;
 

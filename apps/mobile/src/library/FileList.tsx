@@ -15,8 +15,8 @@ import { gap } from '../design/tokens';
 import { useSession } from '../session/useSession';
 import { SwipeToTrash } from '../trash/SwipeToTrash';
 import { FileCard } from './FileCard';
-import { filterFiles, type LibraryFilter, listTags } from './libraryFilter';
 import { LibraryFilters } from './LibraryFilters';
+import { filterFiles, type LibraryFilter, listTags } from './libraryFilter';
 
 export function FileList({ files }: { files: MediaFile[] }): ReactNode {
   const { t } = useTranslation();

@@ -12,8 +12,8 @@ import { describeErrorCode } from '../i18n/describeError';
 import { useAppNavigation } from '../navigation/routes';
 import { useQueueItem, useSession } from '../session/useSession';
 import { uploadOperation } from '../sync/uploadOperation';
-import type { FileState } from './fileState';
 import { FileStatusLabel } from './FileStatusLabel';
+import type { FileState } from './fileState';
 import { retryTranscriptionOperation } from './operations';
 import { useFileState } from './useFiles';
 

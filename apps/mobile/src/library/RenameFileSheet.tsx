@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../design/Button';
 import { Sheet } from '../design/Sheet';
 import { useEnqueue } from '../session/useEnqueue';
-import { renameFileOperation } from './operations';
 import { TitleAndTagFields } from './TitleAndTagFields';
+import { renameFileOperation } from './operations';
 
 interface RenameFileSheetProps {
   file: MediaFile;

@@ -6,8 +6,8 @@ import { Button } from '../design/Button';
 import { Sheet } from '../design/Sheet';
 import { Text } from '../design/Text';
 import { useEnqueue } from '../session/useEnqueue';
-import { transcribeAgainOperation } from './operations';
 import { LanguageField, SpeakerCountField } from './TranscriptionFields';
+import { transcribeAgainOperation } from './operations';
 
 interface TranscribeAgainSheetProps {
   file: MediaFile;

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import { createAuthController } from '../auth/authController';
 import { AuthContext } from '../auth/useAuth';
-import type { CreateBilling } from '../billing/billing';
 import { BillingProvider } from '../billing/BillingProvider';
+import type { CreateBilling } from '../billing/billing';
 import { QueryFallback } from '../design/QueryFallback';
 import { useErrorToast } from '../design/Toast';
 import type { Device } from '../native/device';

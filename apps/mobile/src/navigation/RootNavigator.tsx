@@ -25,8 +25,8 @@ import { TemplatePickerScreen } from '../screens/TemplatePickerScreen';
 import { TranscriptVersionScreen } from '../screens/TranscriptVersionScreen';
 import { TrashScreen } from '../screens/TrashScreen';
 import { VocabularyScreen } from '../screens/VocabularyScreen';
-import type { RouteParams } from './routes';
 import { TabNavigator } from './TabNavigator';
+import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 

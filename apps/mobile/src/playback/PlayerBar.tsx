@@ -12,13 +12,13 @@ import { useStore } from 'zustand';
 import { useBookmarks } from '../bookmarks/useBookmarks';
 import { IconButton } from '../design/IconButton';
 import { Text } from '../design/Text';
+import { Touchable } from '../design/Touchable';
 import { createThemedStyles } from '../design/theme';
 import { gap, padding } from '../design/tokens';
-import { Touchable } from '../design/Touchable';
 import { useSession } from '../session/useSession';
 import { DownloadButton } from './DownloadButton';
-import { getPositionMs } from './player';
 import { Scrubber } from './Scrubber';
+import { getPositionMs } from './player';
 
 const SKIP_INTERVAL_MS = 10_000;
 const SPEEDS = [1, 1.25, 1.5, 2, 0.75];

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AnalysisStatusPanel } from '../analysis/AnalysisStatusPanel';
-import { getAnalysisTitle } from '../analysis/describeAnalysis';
-import { loadResult } from '../analysis/loadResult';
 import { ResultActions } from '../analysis/ResultActions';
 import { ResultView } from '../analysis/ResultView';
+import { getAnalysisTitle } from '../analysis/describeAnalysis';
+import { loadResult } from '../analysis/loadResult';
 import { EmptyState } from '../design/EmptyState';
 import { StackHeader } from '../design/Header';
 import { QueryFallback } from '../design/QueryFallback';

@@ -35,10 +35,10 @@ export function LibraryScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Library')}>
-        <IconButton
+        <Button
+          variant="plain"
           icon={MODE_ICONS.question}
-          color="accent"
-          label={t('analysis.askQuestion')}
+          label={t('analysis.ask')}
           onPress={() => navigation.navigate('Ask', {})}
         />
         <IconButton

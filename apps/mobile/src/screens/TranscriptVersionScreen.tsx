@@ -10,9 +10,9 @@ import { useFile } from '../library/useFiles';
 import type { ScreenProps } from '../navigation/routes';
 import { PlayerBar } from '../playback/PlayerBar';
 import { useScreenPlayback } from '../playback/useScreenPlayback';
-import { describeTranscript } from '../transcript/describeTranscript';
 import { MissingFile } from '../transcript/MissingFile';
 import { SegmentList } from '../transcript/SegmentList';
+import { describeTranscript } from '../transcript/describeTranscript';
 import { useTranscript } from '../transcript/useTranscript';
 
 /** A replaced transcript, read-only. */

@@ -14,8 +14,8 @@ import { useSession } from '../session/useSession';
 import { listTrashedFiles } from '../storage/fileQueries';
 import { files } from '../storage/schema';
 import { useDatabaseQuery } from '../storage/useDatabaseQuery';
-import { purgeFile } from '../trash/purgeFile';
 import { TrashedFileCard } from '../trash/TrashedFileCard';
+import { purgeFile } from '../trash/purgeFile';
 
 export function TrashScreen(): ReactNode {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { DatabaseProvider } from '../storage/DatabaseProvider';
-import type { Session } from './openSession';
 import { QueryProvider } from './QueryProvider';
+import type { Session } from './openSession';
 import { SessionContext } from './useSession';
 
 interface SessionProviderProps {

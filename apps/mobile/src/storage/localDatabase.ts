@@ -3,8 +3,8 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 import { createStore } from 'zustand/vanilla';
 
-import { createSerialExecutor } from '../serialExecutor';
 import type { SqliteConnection } from '../native/sqlite';
+import { createSerialExecutor } from '../serialExecutor';
 import { MIGRATIONS } from './migrations';
 
 export type Queries = BaseSQLiteDatabase<'async', SqliteRemoteResult>;

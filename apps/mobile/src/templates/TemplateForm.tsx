@@ -20,8 +20,8 @@ import { SelectField } from '../design/SelectField';
 import { DiscardGuard } from '../navigation/DiscardGuard';
 import { useAppNavigation } from '../navigation/routes';
 import { useEnqueue } from '../session/useEnqueue';
-import { deleteTemplateOperation, saveTemplateOperation } from './operations';
 import { SectionFields } from './SectionFields';
+import { deleteTemplateOperation, saveTemplateOperation } from './operations';
 
 const EMPTY_SECTION = { heading: '', question: '' };
 const EMPTY_TEMPLATE: TemplateContent = {

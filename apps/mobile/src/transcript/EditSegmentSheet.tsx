@@ -15,9 +15,9 @@ import { Text } from '../design/Text';
 import { TextField } from '../design/TextField';
 import { useEnqueue } from '../session/useEnqueue';
 import { useSession } from '../session/useSession';
+import { SpeakerField } from './SpeakerField';
 import { createEditPayload } from './createEditPayload';
 import { editSegmentOperation } from './operations';
-import { SpeakerField } from './SpeakerField';
 
 interface EditSegmentSheetProps {
   /** The segment as it was when the sheet opened. A change that arrives later becomes a conflict. */

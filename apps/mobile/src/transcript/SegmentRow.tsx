@@ -11,9 +11,9 @@ import { Icon } from '../design/Icon';
 import { IconButton } from '../design/IconButton';
 import { MarkedText } from '../design/MarkedText';
 import { Text } from '../design/Text';
+import { Touchable } from '../design/Touchable';
 import { createThemedStyles } from '../design/theme';
 import { gap, MIN_TOUCH_TARGET, padding, radius } from '../design/tokens';
-import { Touchable } from '../design/Touchable';
 import { ConflictPanel } from './ConflictPanel';
 
 export interface SegmentRowProps {

@@ -4,9 +4,9 @@ import { type ReactNode, useState } from 'react';
 
 import { Chip, ChipRow } from '../design/Chip';
 import { useEnqueue } from '../session/useEnqueue';
+import { RenameSpeakerSheet } from './RenameSpeakerSheet';
 import { listSpeakers } from './listSpeakers';
 import { assignSpeakerOperation } from './operations';
-import { RenameSpeakerSheet } from './RenameSpeakerSheet';
 
 interface SpeakerBarProps {
   fileId: string;

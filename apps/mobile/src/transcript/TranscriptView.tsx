@@ -10,11 +10,11 @@ import { QueryFallback } from '../design/QueryFallback';
 import type { PassageTarget } from '../navigation/routes';
 import { EditSegmentSheet } from './EditSegmentSheet';
 import { FindBar } from './FindBar';
-import { listSpeakers } from './listSpeakers';
 import { SegmentActionsSheet } from './SegmentActionsSheet';
 import { SegmentList, type SegmentListHandle } from './SegmentList';
 import { SpeakerBar } from './SpeakerBar';
 import { TranscriptNotices } from './TranscriptNotices';
+import { listSpeakers } from './listSpeakers';
 import { useTranscript } from './useTranscript';
 
 export type TranscriptMode = 'read' | 'find' | 'edit';
