@@ -3,7 +3,6 @@ import { partition } from 'es-toolkit';
 import type { Word } from '../lexicon/wordSenses';
 import { getStem } from '../text/tokenizer';
 import type { Value } from '../values/value';
-
 import { getComparableSizes, hasDifferentValue } from './compareValues';
 import { type Description, haveContrast } from './haveContrast';
 import { getExpectedKind } from './questions';

@@ -2,7 +2,6 @@ import { pick } from 'es-toolkit';
 
 import { isNoun } from '../text/contentWords';
 import type { Value } from '../values/value';
-
 import { getDimension } from './compareValues';
 import type { ValueStatement } from './statement';
 

@@ -2,7 +2,6 @@ import { findLowConfidenceRanges } from '@quotepin/core';
 
 import type { Claim, ClaimReference } from '../../../adapters/analyzer/transcriptAnalyzer';
 import { createReferences } from '../text/createClaim';
-
 import type { Conflict, PolarStatement, Statement, ValueStatement } from './statement';
 import { getEventWords } from './terms';
 

@@ -1,7 +1,6 @@
 import { isPersonNoun } from '../lexicon/wordSenses';
 import type { Token } from '../text/tokenizer';
 import { extractValues } from '../values/extractValues';
-
 import { hasDifferentValue } from './compareValues';
 import { haveContrast } from './haveContrast';
 import type { Proposition } from './propositions';

@@ -9,6 +9,8 @@ const SAME_FORM_EVIDENCE = 0.4;
 const CONTEXT_ONLY_FACTOR = 0.5;
 /** Applies when neither statement answers a question. Interviewers return to the same events. */
 const UNASKED_FACTOR = 0.6;
+/** Applies to `last week`, because an imported file's date need not be that of the conversation. */
+const RELATIVE_DATE_FACTOR = 0.5;
 
 /** Returns the evidence, in nats, that two statements give a value of the same event. */
 export function getEventEvidence(
@@ -22,7 +24,15 @@ export function getEventEvidence(
   const isContextOnly =
     isClauseUnmatched(first, second, matcher) || isClauseUnmatched(second, first, matcher);
   const isAsked = [first, second].some(({ sentence, turn }) => isAnswer(sentence, turn));
-  return evidence * (isContextOnly ? CONTEXT_ONLY_FACTOR : 1) * (isAsked ? 1 : UNASKED_FACTOR);
+  const isRelative = [first, second].some(
+    ({ value }) => value.kind === 'date' && value.precision > 0
+  );
+  return (
+    evidence *
+    (isRelative ? RELATIVE_DATE_FACTOR : 1) *
+    (isContextOnly ? CONTEXT_ONLY_FACTOR : 1) *
+    (isAsked ? 1 : UNASKED_FACTOR)
+  );
 }
 
 function getTermEvidence(first: Terms, second: Terms, matcher: TermMatcher): number {

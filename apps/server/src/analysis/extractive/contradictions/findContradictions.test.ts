@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
-
 import { findContradictions } from './findContradictions';
 
 /** A line that starts with `Q: ` is the interviewer's. Lines are separated by ` | `. */

@@ -2,7 +2,6 @@ import { omit, orderBy, uniqBy } from 'es-toolkit';
 
 import type { AnalysisDocument, Claim } from '../../../adapters/analyzer/transcriptAnalyzer';
 import { splitTurns } from '../text/turns';
-
 import { createConflictClaim } from './createConflictClaim';
 import { findDenials } from './findDenials';
 import { findValueConflicts } from './findValueConflicts';

@@ -1,5 +1,4 @@
 import type { Token } from '../text/tokenizer';
-
 import type { TermMatcher } from './termMatcher';
 import type { Terms } from './terms';
 

@@ -3,7 +3,6 @@ import type { TextRange } from '@quotepin/core';
 import type { Sentence } from '../text/sentences';
 import type { Token } from '../text/tokenizer';
 import type { Turn } from '../text/turns';
-
 import { type Clause, splitClauses } from './clauses';
 import { type Proposition, readProposition } from './propositions';
 import { getPolarAnswer } from './questions';

@@ -2,7 +2,6 @@ import { takeWhile } from 'es-toolkit';
 
 import type { Sentence } from '../text/sentences';
 import type { Token } from '../text/tokenizer';
-
 import type { Clause } from './clauses';
 import { getEventWords } from './terms';
 

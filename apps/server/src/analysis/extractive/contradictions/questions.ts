@@ -1,3 +1,4 @@
+import type { Sentence } from '../text/sentences';
 import type { Turn } from '../text/turns';
 import { findCountedNoun } from '../values/extractValues';
 import { parseUnit } from '../values/units';

@@ -5,7 +5,6 @@ import type { Sentence } from '../text/sentences';
 import type { Token } from '../text/tokenizer';
 import type { Turn } from '../text/turns';
 import type { Value } from '../values/value';
-
 import type { Proposition } from './propositions';
 import type { Terms } from './terms';
 

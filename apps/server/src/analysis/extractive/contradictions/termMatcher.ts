@@ -2,7 +2,6 @@ import { memoize, orderBy, sumBy } from 'es-toolkit';
 
 import { getRarity, type Word } from '../lexicon/wordSenses';
 import type { Sentence } from '../text/sentences';
-
 import type { Term, Terms } from './terms';
 import { createEventWordMeasure } from './wordRelations';
 

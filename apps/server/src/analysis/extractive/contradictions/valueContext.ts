@@ -1,6 +1,5 @@
 import { isNoun } from '../text/contentWords';
 import type { Turn } from '../text/turns';
-
 import { opensTurn } from './questions';
 import type { ValueStatement } from './statement';
 import { collectTerms, getSentenceWords, isInRange, type Terms, type WeightedWords } from './terms';

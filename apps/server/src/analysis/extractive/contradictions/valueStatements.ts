@@ -6,7 +6,6 @@ import { joinNormalWords } from '../text/tokenizer';
 import type { Turn } from '../text/turns';
 import { extractValues } from '../values/extractValues';
 import type { Value } from '../values/value';
-
 import { type Clause, splitClauses } from './clauses';
 import { getDimension } from './compareValues';
 import { applyCorrections } from './corrections';
