@@ -12,7 +12,9 @@ const SUBTITLE_PATH = '/files/:id/transcript';
 function limitBody(maxSize: number): MiddlewareHandler {
   return bodyLimit({
     maxSize,
-    onError: () => {
+    onError: context => {
+      // The rest of the body stays unread, so the connection cannot carry another request.
+      context.header('Connection', 'close');
       throw new ApiError('request_too_large', `The request body exceeds ${maxSize} bytes`);
     },
   });
