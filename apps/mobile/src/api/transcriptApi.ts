@@ -3,6 +3,8 @@ import {
   type EditSegmentRequest,
   type Segment,
   segmentResponseSchema,
+  type TranscriptResponse,
+  transcriptResponseSchema,
 } from '@quotepin/contracts';
 import { z } from 'zod';
 
@@ -32,5 +34,16 @@ export function patchSpeakers(
     path: `/transcripts/${transcriptId}/speakers`,
     body,
     responseSchema: z.void(),
+  });
+}
+
+export function fetchTranscript(
+  api: HttpClient,
+  transcriptId: string
+): Promise<TranscriptResponse> {
+  return api.sendJson({
+    method: 'GET',
+    path: `/transcripts/${transcriptId}`,
+    responseSchema: transcriptResponseSchema,
   });
 }

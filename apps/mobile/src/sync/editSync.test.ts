@@ -8,6 +8,7 @@ import { startTestPhone } from '../../../../tests/support/testSession';
 import { waitUntil } from '../../../../tests/support/waitUntil';
 import { findTranscript } from '../storage/transcriptQueries';
 import { createEditPayload } from '../transcript/createEditPayload';
+import { downloadTranscript } from '../transcript/downloadTranscript';
 import { editSegmentOperation } from '../transcript/operations';
 
 const server = await startTestServer({ hasWorker: false });
@@ -82,4 +83,13 @@ test('an edit that was queued but not applied is applied at launch', async () =>
   await editOnPhone('survives').catch(() => undefined);
   await phone.restartApp();
   expect((await readSegment()).text).toBe('survives');
+});
+
+test('a transcript is downloaded while the pull is stalled', async () => {
+  const { phone, file, editOnServer, readSegment } = await startPhoneWithSegment();
+  phone.device.network.injectFaults(request => (request === 'GET /sync' ? 'stall' : undefined));
+  await phone.restartApp();
+  await editOnServer('tablet');
+  await downloadTranscript(phone.session, file.transcriptId);
+  expect((await readSegment()).text).toBe('tablet');
 });

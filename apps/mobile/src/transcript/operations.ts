@@ -18,7 +18,7 @@ export interface SpeakerAssignment extends FilePayload, Omit<AssignSpeakerReques
 }
 
 export const editSegmentOperation: QueueOperation<SegmentEditPayload> = {
-  entity: 'segments',
+  entity: 'segmentEdits',
   op: 'upsert',
   getTarget: ({ segmentId, fileId }) => ({ entityId: segmentId, orderingKey: fileId }),
 
