@@ -1,6 +1,46 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-export function RecordScreen(): ReactNode {
-  return null;
+import { StackHeader } from '../design/Header';
+import { Screen } from '../design/Screen';
+import { useToast } from '../design/Toast';
+import type { ScreenProps } from '../navigation/routes';
+import { RecorderFallback } from '../recording/RecorderFallback';
+import { isActive } from '../recording/recorderState';
+import { RecordingView } from '../recording/RecordingView';
+import { useSession } from '../session/useSession';
+
+export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { recorder } = useSession();
+  const inactiveState = useStore(recorder.state, state => (isActive(state) ? null : state));
+
+  useEffect(() => {
+    void recorder.start();
+    return () => void recorder.close();
+  }, [recorder]);
+
+  useEffect(() => {
+    if (inactiveState?.status === 'discarded') navigation.goBack();
+    if (inactiveState?.status !== 'stopped') return;
+    const { draft, reason } = inactiveState;
+    if (reason !== 'user')
+      showToast({ tone: 'warning', message: t(`recording.stopped.${reason}`) });
+    navigation.replace('NameAndSave', { draft });
+  }, [inactiveState, navigation, showToast, t]);
+
+  return (
+    <Screen>
+      {inactiveState ? (
+        <>
+          <StackHeader title={t('recording.title')} />
+          <RecorderFallback state={inactiveState} />
+        </>
+      ) : (
+        <RecordingView />
+      )}
+    </Screen>
+  );
 }
