@@ -1,1 +1,2 @@
-export {}; // SCAFFOLD
+export * from './orderStatus';
+export * from './reviewQuote';
