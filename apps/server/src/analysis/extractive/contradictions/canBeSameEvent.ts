@@ -114,7 +114,7 @@ function describeEvent(
   );
   const words = clauseWords.filter(word => word.offset < (circumstanceStart?.offset ?? Infinity));
   if (!('unit' in value)) return { words, terms };
-  // A generic verb tells two moments apart ("came", "left"), but not two quantities ("took", "ran").
+  // Generic verbs tell times apart ("came", "left"), but not quantities ("took", "ran").
   const isGenericVerb = (word: Word): boolean =>
     word.partOfSpeech === 'VERB' && matcher.isGeneric(word);
   return { words: words.filter(word => !isGenericVerb(word) && word.lemma !== value.unit), terms };

@@ -9,7 +9,7 @@ const SAME_FORM_EVIDENCE = 0.4;
 const CONTEXT_ONLY_FACTOR = 0.5;
 /** Applies when neither statement answers a question. Interviewers return to the same events. */
 const UNASKED_FACTOR = 0.6;
-/** Applies to `last week`, because an imported file's date need not be that of the conversation. */
+/** Applies to `last week`: an imported file's date need not be that of the conversation. */
 const RELATIVE_DATE_FACTOR = 0.5;
 
 /** Returns the evidence, in nats, that two statements give a value of the same event. */

@@ -10,7 +10,7 @@ const MIN_EVIDENCE = 2.5;
 const BASE_STATEMENT_COUNT = 60;
 const EVIDENCE_PER_LOG_COUNT = 3;
 
-/** Returns, for each denial, the statement that best affirms what it denies. The denial is first. */
+/** Pairs each denial, first, with the statement that best affirms what it denies. */
 export function findDenials(
   statements: PolarStatement[],
   matcher: TermMatcher

@@ -38,7 +38,7 @@ export interface PolarStatement extends Statement {
 export interface Conflict<T extends Statement> {
   kind: ContradictionKind;
   statements: [T, T];
-  /** The evidence that the statements describe one event, as a multiple of the required evidence. */
+  /** The evidence that the statements describe one event, divided by the required evidence. */
   score: number;
 }
 

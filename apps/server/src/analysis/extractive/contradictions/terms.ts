@@ -18,8 +18,8 @@ export type WeightedWords = [words: Token[], weight: number];
 
 /** The lemmas that frame a question or a hedge, and say nothing about the event. */
 const FRAME_WORDS = new Set(
-  `long time date day idea remember recall remind confirm know think guess mean
-  right good i'm i’m`.split(/\s+/)
+  `long time date day idea remember recall remind confirm
+  know think guess mean right good`.split(/\s+/)
 );
 /** Some are stop words, but they tell `the first payment` from `the last payment`. */
 const ORDER_WORDS = new Set(['first', 'second', 'third', 'fourth', 'last']);

@@ -15,7 +15,7 @@ import { getEventWords, isInRange } from './terms';
 import { collectValueTerms, EARLIER_TURN_WEIGHTS } from './valueContext';
 
 const ABOUT_SPEAKER_PATTERN =
-  /\bhow (?:long have|old are) you\b|\bi(?: am|['’]m| have (?:been|lived|worked))\b/;
+  /\bhow (?:long have|old are) you\b|\bi (?:am|have (?:been|lived|worked))\b/;
 /** `It did not arrive until June` and `we had no heat for a week` do state their values. */
 const NEGATION_ENDING_WORDS = ['until', 'till', 'for'];
 

@@ -3,7 +3,6 @@ import { describe, expect, it } from 'vitest';
 
 import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
 import { splitSentences } from '../text/sentences';
-
 import { extractValues } from './extractValues';
 import type { ValueKind } from './value';
 

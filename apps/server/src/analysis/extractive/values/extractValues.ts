@@ -4,7 +4,6 @@ import { sortBy, takeWhile } from 'es-toolkit';
 import { isNoun } from '../text/contentWords';
 import type { Sentence } from '../text/sentences';
 import type { Token } from '../text/tokenizer';
-
 import { findClockTimes } from './findClockTimes';
 import { findDates } from './findDates';
 import { findHedge } from './findHedge';

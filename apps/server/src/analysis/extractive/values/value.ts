@@ -32,7 +32,7 @@ export interface Quantity {
   magnitude: number;
   /** In the speaker's own unit: 2 for `two hours`. */
   statedNumber: number;
-  /** A base unit (`dollar`, `meter`, `second`), the lemma of a counted noun, or null if unstated. */
+  /** A base unit (`dollar`, `meter`, `second`), a counted noun's lemma, or null if unstated. */
   unit: string | null;
   /** `month` for `$900 a month`. */
   ratePeriod: string | null;
