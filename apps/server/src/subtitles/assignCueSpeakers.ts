@@ -1,5 +1,6 @@
-import type { Subtitles } from '@quotepin/contracts';
+import { MAX_SPEAKER_NAME_LENGTH, type Subtitles } from '@quotepin/contracts';
 import { decodeHTMLStrict } from 'entities';
+import { truncate } from 'es-toolkit/compat';
 
 import type { Cue } from './parseCues';
 import { type LabeledText, parseLabel, parseNameLabel } from './speakerLabels';
@@ -59,6 +60,6 @@ export function assignCueSpeakers(cues: Cue[], format: Subtitles['format']): Spe
   let speaker = labeledCues.some(cue => cue.speaker) ? UNKNOWN_SPEAKER : ONLY_SPEAKER;
   return labeledCues.map(cue => {
     speaker = cue.speaker || (isFullyLabeled ? UNKNOWN_SPEAKER : speaker);
-    return { ...cue, speaker };
+    return { ...cue, speaker: truncate(speaker, { length: MAX_SPEAKER_NAME_LENGTH }) };
   });
 }

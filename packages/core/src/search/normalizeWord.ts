@@ -1,6 +1,3 @@
-/** Keeps a pair of tokens far below PostgreSQL's limit of 2 KB for a lexeme. */
-const MAX_TOKEN_LENGTH = 64;
-
 const ASCII_WORD_PATTERN = /^[A-Za-z0-9]+$/;
 
 /** Marks that people omit when they type. In other scripts a mark is a vowel or changes the word. */
@@ -27,14 +24,12 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 
 /** Removes case, accents and width from `word`. The result has only letters, digits and marks. */
 export function normalizeWord(word: string): string {
-  if (ASCII_WORD_PATTERN.test(word)) return word.slice(0, MAX_TOKEN_LENGTH).toLowerCase();
+  if (ASCII_WORD_PATTERN.test(word)) return word.toLowerCase();
   const unaccentedWord = word
     .normalize('NFKD')
     .toLowerCase()
     .replace(NON_WORD_CHARACTER_PATTERN, '')
     .replace(OPTIONAL_MARKS_PATTERN, '$1')
     .normalize('NFC');
-  return Array.from(unaccentedWord, letter => LETTER_REPLACEMENTS[letter] ?? letter)
-    .slice(0, MAX_TOKEN_LENGTH)
-    .join('');
+  return Array.from(unaccentedWord, letter => LETTER_REPLACEMENTS[letter] ?? letter).join('');
 }
