@@ -1,4 +1,5 @@
-import { locateLabel, locateText } from '../../../tests/support/browser';
+import { locateLabel, locateText, pickFileOnPage } from '../../../tests/support/browser';
+import { CONTRACT_CLIP_PATH } from '../../../tests/support/mediaFixtures';
 import { seedReadyFile } from '../../../tests/support/seedReadyFile';
 import { uploadSamples } from '../../samples/uploadSamples';
 import type { SceneContext } from '../scene';
@@ -40,4 +41,33 @@ export async function captureSearch({
   await saveScreenshot('search-offline');
   await page.getByLabel('Show more matches').first().click();
   await saveScreenshot('search-expanded');
+}
+
+export async function captureExport({
+  page,
+  client,
+  signIn,
+  saveScreenshot,
+}: SceneContext): Promise<void> {
+  async function openExportSheet(): Promise<void> {
+    await locateLabel(page, 'More actions').click();
+    await locateLabel(page, 'Export').click();
+  }
+  await signIn();
+  await locateLabel(page, 'Import').click();
+  await pickFileOnPage(page, 'Choose a file', CONTRACT_CLIP_PATH);
+  await locateLabel(page, 'Title').waitFor();
+  await page.context().setOffline(true);
+  await locateLabel(page, 'Save').click();
+  await openExportSheet();
+  await saveScreenshot('export-without-transcript');
+  await locateLabel(page, 'Close').click();
+  await locateLabel(page, 'Back').click();
+
+  await page.context().setOffline(false);
+  await uploadSamples(client);
+  await locateText(page, 'Interview with the bakery owner').click();
+  await locateText(page, 'Please tell me about your business.').waitFor();
+  await openExportSheet();
+  await saveScreenshot('export');
 }

@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingState } from '../design/LoadingState';
+import { Notice } from '../design/Notice';
 import { Sheet } from '../design/Sheet';
+import type { ExportRowProps } from './exportRowProps';
 import { MediaExportRow } from './MediaExportRow';
 import { TranscriptExportRows } from './TranscriptExportRows';
 
@@ -19,13 +21,20 @@ export function ExportSheet({ file, onClose }: ExportSheetProps): ReactNode {
   const { mutate, isPending } = useMutation({
     mutationFn: (runExport: () => Promise<void>) => runExport(),
   });
-  // A callback that is passed to `mutate` does not run once the user has closed this sheet.
-  const startExport = (runExport: () => Promise<void>): void =>
-    mutate(runExport, { onSuccess: () => onClose() });
+  const rowProps: ExportRowProps = {
+    file,
+    isExporting: isPending,
+    // A callback that is passed to `mutate` does not run once the user has closed this sheet.
+    onExport: runExport => mutate(runExport, { onSuccess: () => onClose() }),
+  };
   return (
     <Sheet title={t('export.title')} onClose={onClose}>
-      <TranscriptExportRows file={file} isExporting={isPending} onExport={startExport} />
-      <MediaExportRow file={file} isExporting={isPending} onExport={startExport} />
+      {file.transcriptId === null ? (
+        <Notice message={t('export.noTranscript')} />
+      ) : (
+        <TranscriptExportRows {...rowProps} transcriptId={file.transcriptId} />
+      )}
+      <MediaExportRow {...rowProps} />
       {isPending && <LoadingState />}
     </Sheet>
   );

@@ -8,26 +8,28 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../design/MenuRow';
 import { Notice } from '../design/Notice';
 import { useSession } from '../session/useSession';
-import { segments, transcripts } from '../storage/schema';
-import { findTranscript } from '../storage/transcriptQueries';
-import { useDatabaseQuery } from '../storage/useDatabaseQuery';
+import { useTranscript } from '../transcript/useTranscript';
 import type { ExportRowProps } from './exportRowProps';
 import { shareTranscript } from './shareExports';
 import { TRANSCRIPT_FORMAT_NAMES } from './transcriptFormats';
 
 const FORMAT_ICONS = { docx: FileText, txt: Type, srt: Captions, vtt: Globe };
 
-export function TranscriptExportRows({ file, isExporting, onExport }: ExportRowProps): ReactNode {
+interface TranscriptExportRowsProps extends ExportRowProps {
+  transcriptId: string;
+}
+
+export function TranscriptExportRows({
+  file,
+  transcriptId,
+  isExporting,
+  onExport,
+}: TranscriptExportRowsProps): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
-  const { data: transcript } = useDatabaseQuery({
-    key: ['exportedTranscript', file.transcriptId],
-    tables: [transcripts, segments],
-    load: async queries => (file.transcriptId ? findTranscript(queries, file.transcriptId) : null),
-  });
+  const { data: transcript } = useTranscript(transcriptId);
 
-  if (!file.transcriptId || transcript?.segments.length === 0)
-    return <Notice message={t('export.noTranscript')} />;
+  if (transcript?.segments.length === 0) return <Notice message={t('export.noTranscript')} />;
   if (transcript === null) return <Notice message={t('export.transcriptNotPulled')} />;
   return TRANSCRIPT_FORMAT_NAMES.map(formatName => (
     <MenuRow

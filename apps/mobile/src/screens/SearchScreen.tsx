@@ -7,14 +7,12 @@ import { TabHeader } from '../design/Header';
 import { Screen } from '../design/Screen';
 import { SearchField } from '../search/SearchField';
 import { SearchResults } from '../search/SearchResults';
-import { useDebouncedValue } from '../search/useDebouncedValue';
-
-const DEBOUNCE_DELAY_MS = 150;
+import { useDebouncedValue } from '../useDebouncedValue';
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const [inputText, setInputText] = useState('');
-  const queryText = useDebouncedValue(inputText, DEBOUNCE_DELAY_MS);
+  const queryText = useDebouncedValue(inputText);
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Search')} />

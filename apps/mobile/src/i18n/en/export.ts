@@ -6,7 +6,7 @@ export const exporting = {
     srt: { label: 'Subtitles (SRT)', description: 'For video editors and players' },
     vtt: { label: 'Web captions (VTT)', description: 'For websites and research tools' },
   },
-  noTranscript: 'There is no transcript to export yet.',
+  noTranscript: 'There is no transcript to export.',
   transcriptNotPulled:
     'The transcript has not reached this phone yet. It downloads when you are online.',
   liveDraft: 'Live draft. The final transcript may differ.',
@@ -15,5 +15,5 @@ export const exporting = {
   original: 'The original file, unchanged',
   playbackCopy: 'A compressed copy (M4A)',
   playbackCopyToDownload: 'Downloads a compressed copy (M4A) first',
-  noAudio: 'Not on this phone yet',
+  noAudio: 'Not on this phone',
 };
