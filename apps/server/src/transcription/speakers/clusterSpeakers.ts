@@ -12,7 +12,7 @@ import {
   type WordWindow,
 } from './speechWindows';
 
-/** Gives each cluster that resegmentation left without a word its own windows back. */
+/** Assigns each label that is missing from `labels` to the words of its cluster. */
 function restoreMissingSpeakers(labels: number[], clusters: WordWindow[][]): number[] {
   const restoredLabels = [...labels];
   const findMissingLabel = (): number =>

@@ -1,4 +1,4 @@
 export { clusterSpeakers } from './clusterSpeakers';
-export { createSpeakerTracker, type SpeakerTracker } from './speakerTracker';
+export { createSpeakerTracker } from './speakerTracker';
 export type { VoiceChunk } from './speechWindows';
 export { extractVoiceFeatures } from './voiceFeatures';

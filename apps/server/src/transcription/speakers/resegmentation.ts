@@ -26,8 +26,8 @@ export function labelWords(words: Iterable<WordFeatures>, models: SpeakerModel[]
 }
 
 /**
- * Fits `models` again to the words that each one wins, which corrects the windows that hold two
- * speakers. A model that wins no word is dropped.
+ * Fits `models` again to the words assigned to each, which corrects the windows that hold two
+ * speakers. A model with no word is dropped.
  */
 export function refitModels(models: SpeakerModel[], windows: WordWindow[]): SpeakerModel[] {
   const words = windows.flatMap(window => window.words).filter(word => word.frames.length > 0);

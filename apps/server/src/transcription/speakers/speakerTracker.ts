@@ -16,7 +16,7 @@ import { computeSpeechFrames } from './voiceFeatures';
 /** Bounds the memory of a stream and the time of one call. */
 const MAX_HISTORY_WINDOW_COUNT = 48;
 
-export interface SpeakerTracker {
+interface SpeakerTracker {
   /** Returns the speaker of a finished utterance, numbered from 0 in order of detection. */
   identifySpeaker(samples: Int16Array): number;
 }
