@@ -4,12 +4,11 @@ import { once } from 'es-toolkit';
 import type {
   AnalysisDocument,
   AnalysisTask,
-  Claim,
   ClaimSection,
   TranscriptAnalyzer,
 } from '../../adapters/analyzer/transcriptAnalyzer';
 
-import { addCorrection } from './addCorrection';
+import { addCorrections } from './addCorrections';
 import { findContradictions } from './contradictions/findContradictions';
 import { createExcerpts } from './excerpts/excerpt';
 import { collectFacts } from './facts/collectFacts';
@@ -41,8 +40,6 @@ function runTask(task: AnalysisTask, documents: AnalysisDocument[]): ClaimSectio
   const getTurns = once(() => documents.flatMap(splitTurns));
   const getExcerpts = once(() => createExcerpts(getTurns()));
   const getPassageIndex = once(() => createPassageIndex(getTurns()));
-  const addCorrections = (claims: Claim[]): Claim[] =>
-    claims.map(claim => addCorrection(claim, getTurns()));
 
   switch (task.mode) {
     case 'question':
@@ -50,10 +47,10 @@ function runTask(task: AnalysisTask, documents: AnalysisDocument[]): ClaimSectio
     case 'summary':
       return summarizeDocuments(getExcerpts()).map(({ heading, claims }) => ({
         heading,
-        claims: addCorrections(claims),
+        claims: addCorrections(claims, getTurns()),
       }));
     case 'quotes':
-      return [{ heading: null, claims: addCorrections(findKeyQuotes(getExcerpts())) }];
+      return [{ heading: null, claims: addCorrections(findKeyQuotes(getExcerpts()), getTurns()) }];
     case 'contradictions':
       return [{ heading: null, claims: findContradictions(documents) }];
     case 'template':
@@ -62,7 +59,7 @@ function runTask(task: AnalysisTask, documents: AnalysisDocument[]): ClaimSectio
         claims:
           'question' in section
             ? answerQuestion(section.question, getPassageIndex())
-            : addCorrections(collectFacts(section.factKind, getExcerpts())),
+            : addCorrections(collectFacts(section.factKind, getExcerpts()), getTurns()),
       }));
   }
 }

@@ -47,7 +47,7 @@ it('lists a "No" as a denial of its question', () => {
 
 it('lists only recurring phrases as topics', () => {
   expect(
-    findQuotes('topics', 'The boiler leaks.', 'The boiler rusted.', 'The gate squeaks.')
+    findQuotes('topics', 'The boiler is leaking.', 'The boiler is old.', 'The gate is open.')
   ).toEqual([expect.stringContaining('boiler')]);
 });
 

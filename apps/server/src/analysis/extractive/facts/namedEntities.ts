@@ -4,14 +4,17 @@ import { isContentWord } from '../text/contentWords';
 import type { Sentence } from '../text/sentences';
 import type { Token } from '../text/tokenizer';
 
-const TITLE_PATTERN = /^(?:mr|mrs|ms|dr|mister|professor)\.?$/;
+const TITLE_PATTERN = /^(?:mr|mrs|ms|dr|mister|doctor|professor)\.?$/;
 const CAPITALIZED_PATTERN = /^\p{Lu}.*\p{Ll}/u;
 
 /** Returns the words of `sentence` that name a person or an organization. */
 export function findNameTokens({ tokens }: Sentence): Token[] {
   return tokens.filter((token, index) => {
     if (!isContentWord(token)) return false;
-    if (TITLE_PATTERN.test(tokens[index - 1]?.normal ?? '')) return true;
+    const followsTitle =
+      TITLE_PATTERN.test(tokens[index - 1]?.normal ?? '') &&
+      tokens[index - 2]?.partOfSpeech !== 'DET';
+    if (followsTitle) return true;
     if (!CAPITALIZED_PATTERN.test(token.text) || token.partOfSpeech !== 'PROPN') return false;
     // Every sentence starts with a capital, and "Exhibit 4" is a label.
     const isAmbiguous = index === 0 || tokens[index + 1]?.partOfSpeech === 'NUM';

@@ -15,8 +15,7 @@ interface WordProfile {
   nearSynonyms: Weights;
   /** `senses` and their broader synsets: `vehicle` for `van`. */
   hypernyms: Weights;
-  /** The stems in the definitions of `senses`. */
-  definitionStems: Weights;
+  definitions: { text: string; weight: number }[];
 }
 
 /** Derived form, pertainym, similar adjective, verb group and attribute. */
@@ -42,38 +41,50 @@ export function createSimilarityMeasure(): SimilarityMeasure {
       getBestOverlap(query.senses, spoken.nearSynonyms),
       getBestOverlap(spoken.senses, query.nearSynonyms),
       getBestOverlap(query.senses, spoken.hypernyms),
-      (spoken.definitionStems.get(queryWord.stem) ?? 0) * DEFINITION_FACTOR * query.rarity
+      getDefinitionWeight(spoken, queryWord) * DEFINITION_FACTOR * query.rarity
     );
   };
 }
 
 function createProfile(word: Word, getSynset: (synsetId: string) => Synset): WordProfile {
-  function followPointers(source: Weights, symbols: string[], factor: number): Weights {
-    const result = new Map(source);
-    for (const [synsetId, weight] of source) {
-      for (const pointer of getSynset(synsetId).pointers) {
-        if (symbols.includes(pointer.symbol))
-          raiseWeight(result, pointer.synsetId, weight * factor);
-      }
-    }
-    return result;
-  }
-
   const senses = new Map(getLikelySenses(word).map(sense => [sense.synsetId, sense.weight]));
-  const nearSynonyms = followPointers(senses, NEAR_SYNONYM_POINTERS, NEAR_SYNONYM_FACTOR);
+  const nearSynonyms = new Map(senses);
+  const hypernyms: Weights = new Map();
   const hypernymFactor = word.partOfSpeech === 'VERB' ? VERB_HYPERNYM_FACTOR : NOUN_HYPERNYM_FACTOR;
-  let hypernyms = senses;
-  for (let depth = 0; depth < MAX_HYPERNYM_DEPTH; depth++) {
-    hypernyms = followPointers(hypernyms, HYPERNYM_POINTERS, hypernymFactor);
-  }
 
-  const definitionStems: Weights = new Map();
-  for (const [synsetId, weight] of senses) {
-    for (const definitionWord of getSynset(synsetId).definition.split(/\W+/)) {
-      raiseWeight(definitionStems, getStem(definitionWord), weight);
+  function addHypernyms(synsetId: string, weight: number, depth: number): void {
+    raiseWeight(hypernyms, synsetId, weight);
+    if (depth === MAX_HYPERNYM_DEPTH) return;
+    for (const id of findTargets(getSynset(synsetId), HYPERNYM_POINTERS)) {
+      addHypernyms(id, weight * hypernymFactor, depth + 1);
     }
   }
-  return { rarity: getRarity(word.lemma), senses, nearSynonyms, hypernyms, definitionStems };
+
+  for (const [synsetId, weight] of senses) {
+    addHypernyms(synsetId, weight, 0);
+    for (const id of findTargets(getSynset(synsetId), NEAR_SYNONYM_POINTERS)) {
+      raiseWeight(nearSynonyms, id, weight * NEAR_SYNONYM_FACTOR);
+    }
+  }
+  const definitions = [...senses].map(([id, weight]) => ({
+    text: getSynset(id).definition,
+    weight,
+  }));
+  return { rarity: getRarity(word.lemma), senses, nearSynonyms, hypernyms, definitions };
+}
+
+/** Returns the weight of the likeliest sense in `profile` whose definition uses `word`. */
+function getDefinitionWeight({ definitions }: WordProfile, { stem }: Word): number {
+  // Stemming every definition is slow. A stem's last letter can differ from the word's: `injuri`.
+  const prefix = stem.slice(0, -1);
+  const weights = definitions
+    .filter(({ text }) => text.includes(prefix) && text.split(/\W+/).map(getStem).includes(stem))
+    .map(definition => definition.weight);
+  return Math.max(0, ...weights);
+}
+
+function findTargets({ pointers }: Synset, symbols: string[]): string[] {
+  return pointers.filter(({ symbol }) => symbols.includes(symbol)).map(({ synsetId }) => synsetId);
 }
 
 function raiseWeight(weights: Weights, key: string, weight: number): void {

@@ -108,15 +108,15 @@ describe('in a long meeting', () => {
     ])
     .flat();
   const budgetTurns = [
-    ['Ann', 'The budget has shrunk by a third.'],
+    ['Cat', 'The budget has shrunk by a third.'],
     ['Bob', 'Salaries take most of the budget.'],
-    ['Ann', 'A grant could restore the budget.'],
+    ['Cat', 'A grant could restore the budget.'],
   ];
   const meeting = [...otherTurns, ...budgetTurns, ...otherTurns];
 
-  it('cites the discussion of a topic first', () => {
+  it('cites only the discussion of the topic', () => {
     const quotes = findQuotes('What was said about the budget?', meeting);
-    expect(quotes.slice(0, 3).sort()).toEqual(budgetTurns.map(([, text]) => text).sort());
+    expect(quotes.sort()).toEqual(budgetTurns.map(([, text]) => text).sort());
   });
 
   it('declines a topic that was not discussed', () => {

@@ -1,7 +1,7 @@
 import { maxBy, sumBy } from 'es-toolkit';
 
 import type { Claim } from '../../../adapters/analyzer/transcriptAnalyzer';
-import { addCorrection } from '../addCorrection';
+import { addCorrections } from '../addCorrections';
 import { createExcerpts } from '../excerpts/excerpt';
 import { findMainPoints } from '../summary/summarizeDocuments';
 import { getContentStems } from '../text/contentWords';
@@ -20,7 +20,7 @@ const MAX_ANSWER_SENTENCES = 3;
 export function answerQuestion(prompt: string, index: PassageIndex): Claim[] {
   const query = parseQuery(prompt, index.speakers);
   const claims = query.terms.length > 0 ? findAnswers(query, index) : findOverview(query, index);
-  return limitCitedSegments(claims.map(claim => addCorrection(claim, index.turns)));
+  return limitCitedSegments(addCorrections(claims, index.turns));
 }
 
 function findAnswers(query: Query, index: PassageIndex): Claim[] {

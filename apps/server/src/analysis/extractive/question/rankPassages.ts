@@ -10,6 +10,8 @@ export interface RankedPassage {
   passageIndex: number;
   /** From 0 to 1: the weighted share of the question's terms that the passage covers. */
   score: number;
+  /** False when the score comes only from the passage's context. */
+  hasTerm: boolean;
 }
 
 /** A follow-up such as "And the price?" leaves out words that were said shortly before. */
@@ -41,7 +43,9 @@ export function rankPassages(
       const questionFactor = asksForOtherType(passage, query.answerType)
         ? OTHER_QUESTION_FACTOR
         : 1;
-      return { passage, passageIndex, score: coverage * speakerFactor * questionFactor };
+      const stems = [...passage.questionStems, ...passage.stems];
+      const hasTerm = matches.some(match => match.getStrength(stems) > 0);
+      return { passage, passageIndex, hasTerm, score: coverage * speakerFactor * questionFactor };
     })
     .filter(({ passage }) => !passage.isQuestion);
 

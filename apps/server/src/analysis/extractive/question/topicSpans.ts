@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { maxBy, sumBy } from 'es-toolkit';
 
 import type { TermMatch } from './matchTerm';
 import type { Passage } from './passageIndex';
@@ -80,7 +80,8 @@ function createRangeSum(values: number[]): (range: PassageRange) => number {
 }
 
 /** Returns, for each passage, the total probability of the spans that contain it. */
-export function getPassageProbabilities(spans: TopicSpan[], passageCount: number): number[] {
+export function getPassageProbabilities(spans: TopicSpan[]): number[] {
+  const passageCount = maxBy(spans, span => span.range.endIndex)?.range.endIndex ?? 0;
   const differences = Array<number>(passageCount + 1).fill(0);
   for (const { range, probability } of spans) {
     differences[range.startIndex] = (differences[range.startIndex] ?? 0) + probability;
