@@ -99,7 +99,7 @@ export const account = {
     },
     deletion: {
       title: 'Deletion',
-      text: 'A deleted recording is erased after {{trashDays}} days in the trash. Deleting your account starts erasing its content from the server at once, and from each signed-in device when it next connects. The operator decides how long server backups are kept.',
+      text: 'A deleted recording is erased after {{trashDays}} days in the trash. Deleting your account starts erasing its content from the server at once, and from each signed-in device when it next connects. Payment records and an organization’s audit log stay, without your content. The operator decides how long server backups are kept.',
     },
   },
   deletion: {
