@@ -1,7 +1,6 @@
 import { groupBy } from 'es-toolkit';
 
 import type { Claim } from '../../adapters/analyzer/transcriptAnalyzer';
-
 import { findValueStatements } from './contradictions/valueStatements';
 import { createReferences } from './text/createClaim';
 import { removeDisfluencies } from './text/removeDisfluencies';

@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { createAnalysisDocument } from '../../../../../tests/support/createAnalysisDocument';
-
 import { createExtractiveAnalyzer } from './extractiveAnalyzer';
 
 const analyzer = createExtractiveAnalyzer();

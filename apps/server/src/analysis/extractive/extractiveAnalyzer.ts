@@ -7,7 +7,6 @@ import type {
   ClaimSection,
   TranscriptAnalyzer,
 } from '../../adapters/analyzer/transcriptAnalyzer';
-
 import { addCorrections } from './addCorrections';
 import { findContradictions } from './contradictions/findContradictions';
 import { createExcerpts } from './excerpts/excerpt';

@@ -1,6 +1,5 @@
 import type { Sentence } from '../text/sentences';
 import { isWord, type Token } from '../text/tokenizer';
-
 import type { Excerpt } from './excerpt';
 
 const FILLER_PATTERN = /\b(?:u[mh]+|m{2,}|you know|i mean|(?:sort|kind) of)\b/g;

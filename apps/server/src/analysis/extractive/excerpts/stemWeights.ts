@@ -3,7 +3,6 @@ import { memoize } from 'es-toolkit';
 import { getRarity } from '../lexicon/wordSenses';
 import { getContentWords, isNoun } from '../text/contentWords';
 import type { Token } from '../text/tokenizer';
-
 import type { Excerpt } from './excerpt';
 
 export type StemWeights = Map<string, number>;

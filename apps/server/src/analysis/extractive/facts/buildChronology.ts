@@ -3,7 +3,6 @@ import { groupBy, sortBy } from 'es-toolkit';
 import type { Excerpt } from '../excerpts/excerpt';
 import type { Sentence } from '../text/sentences';
 import type { CalendarDate } from '../values/value';
-
 import { getAssertedValues } from './getAssertedValues';
 
 interface DatedEvent {

@@ -4,7 +4,6 @@ import { describe, expect, it } from 'vitest';
 import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
 import { createExcerpts } from '../excerpts/excerpt';
 import { splitTurns } from '../text/turns';
-
 import { collectFacts } from './collectFacts';
 
 /** The texts are the alternating turns of two speakers, recorded on May 12, 2026. */

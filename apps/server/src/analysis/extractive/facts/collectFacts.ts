@@ -6,7 +6,6 @@ import { selectExcerpts } from '../excerpts/selectExcerpts';
 import { getStemWeights } from '../excerpts/stemWeights';
 import { findKeyQuotes } from '../summary/findKeyQuotes';
 import { summarizeDocuments } from '../summary/summarizeDocuments';
-
 import { buildChronology } from './buildChronology';
 import { FACT_FILTERS } from './factFilters';
 import { listTopics } from './listTopics';

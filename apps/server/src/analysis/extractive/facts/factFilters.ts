@@ -5,7 +5,6 @@ import type { Excerpt } from '../excerpts/excerpt';
 import { isNoun } from '../text/contentWords';
 import { joinNormalWords } from '../text/tokenizer';
 import type { Value } from '../values/value';
-
 import * as cues from './cuePatterns';
 import { getAssertedValues } from './getAssertedValues';
 import { findNameTokens } from './namedEntities';

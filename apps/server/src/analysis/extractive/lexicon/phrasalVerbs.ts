@@ -1,5 +1,4 @@
 import type { Token } from '../text/tokenizer';
-
 import { findSenses } from './wordNet';
 import type { Word } from './wordSenses';
 

@@ -1,7 +1,6 @@
 import { maxBy, sumBy } from 'es-toolkit';
 
 import type { Token } from '../text/tokenizer';
-
 import { findSenses, type Sense, type WordClass } from './wordNet';
 
 export type Word = Pick<Token, 'lemma' | 'stem' | 'partOfSpeech'>;

@@ -1,7 +1,6 @@
 import { expect, it } from 'vitest';
 
 import { getStem } from '../text/tokenizer';
-
 import { findSenses } from './wordNet';
 import { createSimilarityMeasure } from './wordSimilarity';
 

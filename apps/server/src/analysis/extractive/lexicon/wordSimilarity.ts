@@ -1,7 +1,6 @@
 import { memoize } from 'es-toolkit';
 
 import { getStem } from '../text/tokenizer';
-
 import { readSynset, type Synset } from './wordNet';
 import { getLikelySenses, getRarity, type Word } from './wordSenses';
 

@@ -2,7 +2,6 @@ import { describe, expect, it } from 'vitest';
 
 import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
 import { splitTurns } from '../text/turns';
-
 import { answerQuestion } from './answerQuestion';
 import { createPassageIndex } from './passageIndex';
 

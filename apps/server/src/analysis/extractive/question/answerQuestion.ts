@@ -8,7 +8,6 @@ import { getContentStems } from '../text/contentWords';
 import { createClaim } from '../text/createClaim';
 import { isSelfContained, shortenQuestion } from '../text/selfContained';
 import type { Sentence } from '../text/sentences';
-
 import { matchTerm, type TermMatch } from './matchTerm';
 import { parseQuery, type Query } from './parseQuery';
 import type { Passage, PassageIndex } from './passageIndex';

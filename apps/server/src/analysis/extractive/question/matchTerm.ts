@@ -1,7 +1,6 @@
 import { sum, sumBy } from 'es-toolkit';
 
 import { getRarity } from '../lexicon/wordSenses';
-
 import type { QueryTerm } from './parseQuery';
 import type { PassageIndex } from './passageIndex';
 

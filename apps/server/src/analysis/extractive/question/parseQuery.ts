@@ -3,7 +3,6 @@ import { uniqBy } from 'es-toolkit';
 import { isPersonNoun, type Word } from '../lexicon/wordSenses';
 import { isContentWord } from '../text/contentWords';
 import { joinNormalWords, type Token, tokenizeWords } from '../text/tokenizer';
-
 import { type AnswerType, findAnswerType } from './answerTypes';
 import { findNamedSpeakers } from './findNamedSpeakers';
 

@@ -26,7 +26,7 @@ const MISSING_ANSWER_TYPE_FACTOR = 0.6;
 /** Checking the answer type parses dates and numbers, which is too slow for every passage. */
 const MAX_TYPE_CHECKS = 50;
 
-/** Returns the passages that can answer, best first. */
+/** Returns every passage with its score, best first. */
 export function rankPassages(
   query: Query,
   matches: TermMatch[],
@@ -36,18 +36,14 @@ export function rankPassages(
   const termScores = matches.map(match =>
     getStrengthsInContext(match, passages).map(strength => (strength * match.weight) / totalWeight)
   );
-  const candidates = passages
-    .map((passage, passageIndex) => {
-      const coverage = sumBy(termScores, scores => scores[passageIndex] ?? 0);
-      const speakerFactor = matchesSpeakers(passage, query) ? 1 : OTHER_SPEAKER_FACTOR;
-      const questionFactor = asksForOtherType(passage, query.answerType)
-        ? OTHER_QUESTION_FACTOR
-        : 1;
-      const stems = [...passage.questionStems, ...passage.stems];
-      const hasTerm = matches.some(match => match.getStrength(stems) > 0);
-      return { passage, passageIndex, hasTerm, score: coverage * speakerFactor * questionFactor };
-    })
-    .filter(({ passage }) => !passage.isQuestion);
+  const candidates = passages.map((passage, passageIndex) => {
+    const coverage = sumBy(termScores, scores => scores[passageIndex] ?? 0);
+    const speakerFactor = matchesSpeakers(passage, query) ? 1 : OTHER_SPEAKER_FACTOR;
+    const questionFactor = asksForOtherType(passage, query.answerType) ? OTHER_QUESTION_FACTOR : 1;
+    const stems = [...passage.questionStems, ...passage.stems];
+    const hasTerm = matches.some(match => match.getStrength(stems) > 0);
+    return { passage, passageIndex, hasTerm, score: coverage * speakerFactor * questionFactor };
+  });
 
   const { answerType } = query;
   const checkedCandidates = sortByScore(candidates).map((candidate, rank) =>

@@ -5,12 +5,14 @@ import type { RankedPassage } from './rankPassages';
 import { getPassageProbabilities, type TopicSpan } from './topicSpans';
 
 const MIN_CONTENT_WORDS = 3;
-const MIN_SHARED_WORDS = 2;
+/** A long question makes a point of its own, and so is part of the discussion. */
+const MIN_QUESTION_CONTENT_WORDS = 6;
+const MIN_SHARED_WORDS = 1;
 /** How much more a span counts while no selected passage lies in it. */
 const NOVELTY_WEIGHT = 6;
 /** The span matters more than the passage's own score, which mostly breaks ties. */
 const SCORE_EXPONENT = 0.2;
-const MIN_GAIN = 0.57;
+const MIN_GAIN = 0.51;
 
 /** Selects several passages from a span that is certain, or one from each of several likely spans. */
 export function selectDiscussion(
@@ -46,7 +48,8 @@ function findCandidates(ranking: RankedPassage[]): RankedPassage[] {
   const topicStems = new Set(
     ranking.flatMap(({ hasTerm, passage }) => (hasTerm ? passage.stems : []))
   );
-  return ranking.filter(({ hasTerm, passage: { stems, questionStems } }) => {
+  return ranking.filter(({ hasTerm, passage: { stems, questionStems, isQuestion } }) => {
+    if (isQuestion) return hasTerm && stems.length >= MIN_QUESTION_CONTENT_WORDS;
     if (hasTerm) return stems.length + questionStems.length >= MIN_CONTENT_WORDS;
     const sharedCount = stems.filter(stem => topicStems.has(stem)).length;
     return stems.length >= MIN_CONTENT_WORDS && sharedCount >= MIN_SHARED_WORDS;

@@ -35,7 +35,7 @@ export function selectPassages(query: Query, matches: TermMatch[], passages: Pas
 }
 
 function selectAnswers(ranking: RankedPassage[]): Passage[] {
-  const candidates = ranking.filter(candidate => candidate.hasTerm);
+  const candidates = ranking.filter(({ hasTerm, passage }) => hasTerm && !passage.isQuestion);
   const bestScore = candidates[0]?.score ?? 0;
   if (bestScore < MIN_ANSWER_SCORE) return [];
   return candidates

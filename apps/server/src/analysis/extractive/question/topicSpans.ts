@@ -20,8 +20,10 @@ const SPAN_TOKEN_COUNTS = [500, 1000];
 const SMOOTHING_TOKENS = 2000;
 /** Added to each term's total, so that one stray mention of a rare word does not decide alone. */
 const PSEUDO_FREQUENCY = 3;
-const LIKELIHOOD_EXPONENT = 6;
-const SPEAKER_SHARE_EXPONENT = 2;
+const LIKELIHOOD_WEIGHT = 6;
+/** A discussion usually opens by naming its topic. */
+const OPENING_WEIGHT = 2;
+const SPEAKER_SHARE_WEIGHT = 3;
 const MIN_SPEAKER_SHARE = 0.03;
 
 /** Scores overlapping spans by their query likelihood, and by how much `speakers` say in them. */
@@ -37,6 +39,7 @@ export function findTopicSpans(
   const wholeRange = { startIndex: 0, endIndex: passages.length };
   // The words of one question are not independent evidence, so a long question is damped.
   const damping = Math.sqrt(sumBy(matches, match => match.term.importance));
+  const totalWeight = sumBy(matches, match => match.weight);
   const termModels = matches.map(({ term, frequencies }) => {
     const countOccurrences = createRangeSum(frequencies);
     const averageRate = (countOccurrences(wholeRange) + PSEUDO_FREQUENCY) / countTokens(wholeRange);
@@ -50,7 +53,14 @@ export function findTopicSpans(
       return weight * Math.log(smoothedCount / (tokenCount + SMOOTHING_TOKENS) / averageRate);
     });
     const speakerShare = countSpeakerTokens(range) / tokenCount + MIN_SPEAKER_SHARE;
-    return Math.exp(logLikelihood) ** LIKELIHOOD_EXPONENT * speakerShare ** SPEAKER_SHARE_EXPONENT;
+    const openingCoverage =
+      sumBy(matches, ({ weight, frequencies }) => weight * (frequencies[range.startIndex] ?? 0)) /
+      totalWeight;
+    return Math.exp(
+      LIKELIHOOD_WEIGHT * logLikelihood +
+        OPENING_WEIGHT * openingCoverage +
+        SPEAKER_SHARE_WEIGHT * Math.log(speakerShare)
+    );
   }
 
   const spans = SPAN_TOKEN_COUNTS.flatMap(tokenCount => listRanges(passages, tokenCount)).map(

@@ -3,7 +3,6 @@ import { expect, it } from 'vitest';
 import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
 import { createExcerpts } from '../excerpts/excerpt';
 import { splitTurns } from '../text/turns';
-
 import { findKeyQuotes } from './findKeyQuotes';
 
 function findClaims(text) {

@@ -4,7 +4,6 @@ import type { Claim, ClaimSection } from '../../../adapters/analyzer/transcriptA
 import { createExcerptClaim, type Excerpt } from '../excerpts/excerpt';
 import { selectExcerpts } from '../excerpts/selectExcerpts';
 import { getStemWeights, type StemWeights } from '../excerpts/stemWeights';
-
 import { containsPhrase, countPhrases, type Phrase, rankPhrases } from './keyPhrases';
 import { splitTopics } from './splitTopics';
 
@@ -44,7 +43,7 @@ function summarizeDocument(excerpts: Excerpt[], maxTopicCount: number): ClaimSec
   const claimCount = Math.max(CLAIMS_PER_TOPIC, Math.ceil(MIN_CLAIMS_PER_DOCUMENT / topics.length));
   const earlierExcerpts: Excerpt[] = [];
 
-  const sections = topics.map((topic, index) => {
+  const sections = topics.map(topic => {
     const weights = combineWeights(getStemWeights(topic), documentWeights);
     const selection = selectExcerpts(
       topic.filter(isInformative),

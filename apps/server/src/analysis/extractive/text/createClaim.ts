@@ -1,5 +1,4 @@
 import type { Claim, ClaimReference } from '../../../adapters/analyzer/transcriptAnalyzer';
-
 import { removeDisfluencies } from './removeDisfluencies';
 import type { Sentence } from './sentences';
 

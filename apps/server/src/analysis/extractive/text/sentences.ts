@@ -2,7 +2,6 @@ import type {
   AnalysisDocument,
   AnalysisSegment,
 } from '../../../adapters/analyzer/transcriptAnalyzer';
-
 import { detectQuestion } from './detectQuestion';
 import { joinNormalWords, type Token, tokenizeSentences } from './tokenizer';
 

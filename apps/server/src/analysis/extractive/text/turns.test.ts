@@ -1,7 +1,6 @@
 import { expect, it } from 'vitest';
 
 import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
-
 import { splitTurns } from './turns';
 
 function getQuestionTexts(document) {

@@ -1,5 +1,4 @@
 import type { AnalysisDocument } from '../../../adapters/analyzer/transcriptAnalyzer';
-
 import { type Sentence, splitSentences } from './sentences';
 
 /** Consecutive sentences of one speaker, from one segment or several. */
