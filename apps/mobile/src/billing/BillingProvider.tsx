@@ -1,13 +1,16 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
+import { useSession } from '../session/useSession';
 import type { CreateBilling } from './billing';
+import { BillingContext } from './useBilling';
 
-export function BillingProvider({
-  children,
-}: {
+interface BillingProviderProps {
   createBilling: CreateBilling;
   children: ReactNode;
-}): ReactNode {
-  return children;
+}
+
+export function BillingProvider({ createBilling, children }: BillingProviderProps): ReactNode {
+  const { api } = useSession();
+  const billing = useMemo(() => createBilling(api), [api, createBilling]);
+  return <BillingContext value={billing}>{children}</BillingContext>;
 }

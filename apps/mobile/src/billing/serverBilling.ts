@@ -1,4 +1,0 @@
-// SCAFFOLD
-import type { CreateBilling } from './billing';
-
-export const createServerBilling: CreateBilling = () => ({});
