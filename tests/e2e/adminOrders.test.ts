@@ -2,7 +2,7 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { CONTRACT_CLIP_PATH } from '../support/mediaFixtures';
 import { startProductionServer } from '../support/productionServer';
@@ -14,6 +14,9 @@ const SUBTITLES = {
   format: 'vtt',
   content: 'WEBVTT\n\n00:00.000 --> 00:02.000\nThe contact was signed.\n',
 };
+
+// A test starts up to four processes in turn, which takes long on a loaded machine.
+vi.setConfig({ testTimeout: 300_000 });
 
 // Every file has attached subtitles, so the speech engine receives no request.
 const speechServer = await startScriptedServer(stallResponse);

@@ -24,11 +24,10 @@ export function PlanPanel({ offer }: { offer: PlanOffer }): ReactNode {
         <Text role="heading" variant="heading">
           {t(`account.usage.plans.${offer.id}`)}
         </Text>
-        {offer.id === profile.plan && (
+        {offer.id === profile.plan ? (
           <StatusLabel label={t('billing.currentPlan')} color="success" />
-        )}
-        {offer.monthlyPriceCents > 0 && (
-          <Text variant="headerTitle" style={styles.price}>
+        ) : (
+          <Text variant="headerTitle">
             {t('billing.monthlyPrice', {
               price: formatPrice(offer.monthlyPriceCents, offer.currency),
             })}
@@ -49,6 +48,11 @@ export function PlanPanel({ offer }: { offer: PlanOffer }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: gap.medium },
-  price: { marginLeft: 'auto' },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: gap.medium,
+    justifyContent: 'space-between',
+  },
 });

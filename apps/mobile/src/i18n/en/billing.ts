@@ -27,7 +27,8 @@ export const billing = {
     pro: 'Pro is active on this account.',
   },
   purchaseCancelled: 'Purchase cancelled. You were not charged.',
-  requestSent: 'Request sent. Pro starts when the operator confirms your payment.',
+  requestSent:
+    'Request sent. Pay as described above, and Pro starts when the operator confirms it.',
   upgraded: 'You’re on Pro. Anything that was waiting now continues.',
 
   howToPay: 'How to pay',
