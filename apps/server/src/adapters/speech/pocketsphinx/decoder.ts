@@ -17,9 +17,6 @@ const SEARCH_OPTIONS = {
   // A single pass with tighter pruning is much faster, at almost the same error rate.
   '-fwdflat': 'no',
   '-maxhmmpf': '3000',
-  '-maxwpf': '8',
-  '-pbeam': '1e-34',
-  '-lpbeam': '1e-28',
 };
 
 /** Its calls block the thread, so it belongs in a child process. */
