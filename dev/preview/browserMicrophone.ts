@@ -3,7 +3,8 @@ import { registerAacEncoder } from '@mediabunny/aac-encoder';
 import type { Device } from '../../apps/mobile/src/native/device';
 import {
   type BrowserRecording,
-  openMicrophoneTrack,
+  closeMicrophone,
+  openMicrophone,
   startBrowserRecording,
 } from './browserRecording';
 
@@ -23,9 +24,9 @@ export function createBrowserMicrophone(): Pick<Device, 'audioRecorder' | 'micro
     },
     microphonePermission: {
       async requestPermission() {
-        const track = await openMicrophoneTrack().catch(() => null);
-        track?.stop();
-        return track !== null;
+        const stream = await openMicrophone().catch(() => null);
+        if (stream) closeMicrophone(stream);
+        return stream !== null;
       },
       openSettings: async () =>
         alert(

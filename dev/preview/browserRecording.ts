@@ -1,38 +1,49 @@
-import { invariant } from 'es-toolkit';
-import {
-  AdtsOutputFormat,
-  type AudioSample,
-  MediaStreamAudioTrackSource,
-  NullTarget,
-  Output,
-} from 'mediabunny';
+import { AdtsOutputFormat, AudioSample, AudioSampleSource, NullTarget, Output } from 'mediabunny';
 
 import type { RecordingProgress } from '../../apps/mobile/src/native/audioRecorder';
+import { createSerialExecutor } from '../../apps/mobile/src/serialExecutor';
 import { writeBlob } from './browserFileSystem';
 
+const SAMPLE_RATE_HZ = 44_100;
 const BIT_RATE = 48_000;
-const WRITE_INTERVAL_MS = 100;
+const BLOCK_SAMPLE_COUNT = SAMPLE_RATE_HZ / 10;
 const DIGITAL_SILENCE_DB = -160;
 
 export interface BrowserRecording {
-  pause(): void;
-  resume(): void;
+  pause(): Promise<void>;
+  resume(): Promise<void>;
   stop(): Promise<void>;
 }
 
-export async function openMicrophoneTrack(): Promise<MediaStreamAudioTrack> {
-  const stream = await navigator.mediaDevices.getUserMedia({
+export function openMicrophone(): Promise<MediaStream> {
+  return navigator.mediaDevices.getUserMedia({
     audio: { echoCancellation: false, noiseSuppression: false },
   });
-  const [track] = stream.getAudioTracks();
-  invariant(track, 'getUserMedia returned no audio track');
-  return track;
 }
 
-function measurePeakDb(sample: AudioSample): number {
-  const values = new Float32Array(sample.numberOfFrames);
-  sample.copyTo(values, { planeIndex: 0, format: 'f32-planar' });
-  return Math.max(DIGITAL_SILENCE_DB, 20 * Math.log10(Math.max(...values.map(Math.abs))));
+export function closeMicrophone(stream: MediaStream): void {
+  for (const track of stream.getTracks()) track.stop();
+}
+
+function measurePeakDb(samples: Float32Array): number {
+  const peak = samples.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), 0);
+  return Math.max(DIGITAL_SILENCE_DB, 20 * Math.log10(peak));
+}
+
+async function captureMonoSamples(
+  stream: MediaStream,
+  onSamples: (samples: Float32Array) => void
+): Promise<AudioContext> {
+  const context = new AudioContext({ sampleRate: SAMPLE_RATE_HZ });
+  await context.audioWorklet.addModule(new URL('./captureProcessor.js', import.meta.url));
+  const node = new AudioWorkletNode(context, 'capture', {
+    channelCount: 1,
+    channelCountMode: 'explicit',
+    numberOfOutputs: 0,
+  });
+  node.port.onmessage = event => onSamples(event.data);
+  context.createMediaStreamSource(stream).connect(node);
+  return context;
 }
 
 /** Records mono ADTS to `path`, which grows during the recording as it does on a phone. */
@@ -40,47 +51,55 @@ export async function startBrowserRecording(
   path: string,
   onProgress: (progress: RecordingProgress) => void
 ): Promise<BrowserRecording> {
-  const track = await openMicrophoneTrack();
-  const unwrittenFrames: BlobPart[] = [];
+  const runSerially = createSerialExecutor();
+  const pendingSamples: number[] = [];
+  const pendingFrames: BlobPart[] = [];
   let file = new Blob();
-  let progress: RecordingProgress = { durationMs: 0, levelDb: DIGITAL_SILENCE_DB };
+  let durationSec = 0;
 
-  const source = new MediaStreamAudioTrackSource(track, {
-    codec: 'aac',
-    bitrate: BIT_RATE,
-    transform: {
-      numberOfChannels: 1,
-      process(sample) {
-        progress = {
-          durationMs: progress.durationMs + sample.duration * 1000,
-          levelDb: measurePeakDb(sample),
-        };
-        return sample;
-      },
-    },
-  });
-  source.errorPromise.catch(reportError);
+  const source = new AudioSampleSource({ codec: 'aac', bitrate: BIT_RATE });
   const output = new Output({
-    format: new AdtsOutputFormat({ onFrame: frame => unwrittenFrames.push(frame.slice()) }),
+    format: new AdtsOutputFormat({ onFrame: frame => pendingFrames.push(frame.slice()) }),
     target: new NullTarget(),
   });
   output.addAudioTrack(source);
   await output.start();
 
-  async function writeFrames(): Promise<void> {
-    if (unwrittenFrames.length === 0) return;
-    file = new Blob([file, ...unwrittenFrames.splice(0)]);
-    onProgress(progress);
-    await writeBlob(path, file);
+  function writeFrames(): Promise<void> {
+    file = new Blob([file, ...pendingFrames.splice(0)]);
+    return writeBlob(path, file);
   }
-  const writeTimer = setInterval(writeFrames, WRITE_INTERVAL_MS);
+
+  async function encodeSamples(minSampleCount: number): Promise<void> {
+    if (pendingSamples.length < minSampleCount) return;
+    const data = Float32Array.from(pendingSamples.splice(0));
+    const sample = new AudioSample({
+      data,
+      format: 'f32',
+      numberOfChannels: 1,
+      sampleRate: SAMPLE_RATE_HZ,
+      timestamp: durationSec,
+    });
+    durationSec += sample.duration;
+    await source.add(sample).finally(() => sample.close());
+    await writeFrames();
+    onProgress({ durationMs: durationSec * 1000, levelDb: measurePeakDb(data) });
+  }
+
+  const stream = await openMicrophone();
+  const context = await captureMonoSamples(stream, samples => {
+    pendingSamples.push(...samples);
+    void runSerially(() => encodeSamples(BLOCK_SAMPLE_COUNT));
+  });
 
   return {
-    pause: () => source.pause(),
-    resume: () => source.resume(),
+    pause: () => context.suspend(),
+    resume: () => context.resume(),
     async stop() {
-      clearInterval(writeTimer);
-      await output.finalize().finally(() => track.stop());
+      closeMicrophone(stream);
+      await context.close();
+      await runSerially(() => encodeSamples(1));
+      await output.finalize();
       await writeFrames();
     },
   };

@@ -9,9 +9,9 @@ import { Chip } from '../design/Chip';
 import { createThemedStyles } from '../design/theme';
 import { gap, padding, typography } from '../design/tokens';
 import { LiveLineRow } from './LiveLineRow';
+import { PartialText } from './PartialText';
 import type { LiveLine } from './liveState';
 import type { LiveTranscription } from './liveTranscription';
-import { PartialText } from './PartialText';
 
 const LINE_HEIGHT = typography.reading.lineHeight;
 const MIN_VISIBLE_LINE_COUNT = 4;

@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 
 import { Notice } from '../design/Notice';
 import { Text } from '../design/Text';
+import { Touchable } from '../design/Touchable';
 import { useColors } from '../design/theme';
 import { gap } from '../design/tokens';
-import { Touchable } from '../design/Touchable';
 import type { LiveTranscription } from './liveTranscription';
 
 /** The Live switch, and the reason when live text has stopped. The whole row is the control. */
@@ -33,7 +33,11 @@ export function LiveToggle({ live }: { live: LiveTranscription }): ReactNode {
           </Text>
         </View>
         <View aria-hidden style={styles.indicator}>
-          <Switch value={isOn} trackColor={{ false: colors.muted, true: colors.accent }} />
+          <Switch
+            value={isOn}
+            thumbColor={colors.text}
+            trackColor={{ false: colors.muted, true: colors.accent }}
+          />
         </View>
       </Touchable>
       {connection.status === 'disconnected' && (

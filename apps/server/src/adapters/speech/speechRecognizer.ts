@@ -18,6 +18,16 @@ export interface RecognitionOptions {
   signal: AbortSignal;
 }
 
+/**
+ * Recognizes utterances while they are spoken, one call at a time. Each call appends `samples` and
+ * returns all the words of the open utterance, with times relative to its first sample.
+ */
+export interface RecognitionStream {
+  continueUtterance(samples: Int16Array): Promise<RecognizedWord[]>;
+  /** The next call starts a new utterance. */
+  finishUtterance(samples: Int16Array): Promise<RecognizedWord[]>;
+}
+
 export interface SpeechRecognizer {
   /** Recorded as the transcript's `engine`. */
   engine: string;
@@ -27,5 +37,7 @@ export interface SpeechRecognizer {
   concurrency: number;
   /** Recognizes up to 30 s of audio. Word times are relative to the first sample. */
   recognizeChunk(samples: Int16Array, options: RecognitionOptions): Promise<RecognizedWord[]>;
+  /** The stream holds its resources until `options.signal` aborts. */
+  createRecognitionStream(options: RecognitionOptions): RecognitionStream;
   close(): Promise<void>;
 }

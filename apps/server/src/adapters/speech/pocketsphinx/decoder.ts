@@ -23,6 +23,13 @@ const SEARCH_OPTIONS = {
 export interface Decoder {
   binding: PocketSphinxBinding;
   pointer: Pointer;
+  hasOpenUtterance: boolean;
+}
+
+export interface DecoderRequest {
+  /** Continues the open utterance, or starts one. */
+  samples: Int16Array;
+  endsUtterance: boolean;
 }
 
 export function getModelOptions(modelDirectory: string): Record<string, string> {
@@ -41,7 +48,7 @@ export function createDecoder(modelDirectory: string): Decoder {
   const config = binding.cmd_ln_parse_r(null, binding.ps_args(), options.length, options, 1);
   const pointer = config && binding.ps_init(config);
   if (!pointer) throw new Error(`ps_init failed for modelDirectory ${modelDirectory}`);
-  return { binding, pointer };
+  return { binding, pointer, hasOpenUtterance: false };
 }
 
 function checkStatus(functionName: string, status: number): void {
@@ -72,13 +79,24 @@ function readWords({ binding, pointer }: Decoder): RecognizedWord[] {
   return words;
 }
 
-/** Decodes `samples` as one utterance, which lets the library normalize over all of them. */
-export function decodeUtterance(decoder: Decoder, samples: Int16Array): RecognizedWord[] {
+/** Returns all the words of the utterance so far. */
+export function decodeSamples(
+  decoder: Decoder,
+  { samples, endsUtterance }: DecoderRequest
+): RecognizedWord[] {
   const { binding, pointer } = decoder;
-  // A new stream resets the frame counter and the noise estimate of the previous utterance.
-  checkStatus('ps_start_stream', binding.ps_start_stream(pointer));
-  checkStatus('ps_start_utt', binding.ps_start_utt(pointer));
-  checkStatus('ps_process_raw', binding.ps_process_raw(pointer, samples, samples.length, 0, 1));
-  checkStatus('ps_end_utt', binding.ps_end_utt(pointer));
+  // The library normalizes a full utterance over all its samples, which lowers the error rate.
+  const isFullUtterance = endsUtterance && !decoder.hasOpenUtterance;
+  if (!decoder.hasOpenUtterance) {
+    // A new stream resets the frame counter and the noise estimate of the previous utterance.
+    checkStatus('ps_start_stream', binding.ps_start_stream(pointer));
+    checkStatus('ps_start_utt', binding.ps_start_utt(pointer));
+  }
+  checkStatus(
+    'ps_process_raw',
+    binding.ps_process_raw(pointer, samples, samples.length, 0, isFullUtterance ? 1 : 0)
+  );
+  if (endsUtterance) checkStatus('ps_end_utt', binding.ps_end_utt(pointer));
+  decoder.hasOpenUtterance = !endsUtterance;
   return readWords(decoder);
 }

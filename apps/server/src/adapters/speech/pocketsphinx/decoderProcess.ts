@@ -4,6 +4,7 @@ import { extname } from 'node:path';
 
 import { LoggableError } from '../../../logger';
 import type { RecognizedWord } from '../speechRecognizer';
+import type { DecoderRequest } from './decoder';
 
 /** A process rather than a thread, because the library calls `exit` on a fatal error. */
 export function startDecoderProcess(modelDirectory: string): ChildProcess {
@@ -18,11 +19,11 @@ export function startDecoderProcess(modelDirectory: string): ChildProcess {
 /** Rejects when `signal` aborts or the process exits. A process takes one request at a time. */
 export async function requestWords(
   decoderProcess: ChildProcess,
-  samples: Int16Array,
+  request: DecoderRequest,
   signal: AbortSignal
 ): Promise<RecognizedWord[]> {
   const messages = on(decoderProcess, 'message', { signal, close: ['exit'] });
-  decoderProcess.send(samples);
+  decoderProcess.send(request);
   for await (const [words] of messages) return words;
   const { exitCode, signalCode } = decoderProcess;
   throw new LoggableError(`The PocketSphinx process exited with ${signalCode ?? exitCode}`);

@@ -1,7 +1,7 @@
-// Answers each message of samples with their words, and exits when its parent disconnects.
-import { createDecoder, decodeUtterance } from './decoder';
+// Answers each request with its words, and exits when its parent disconnects.
+import { createDecoder, type DecoderRequest, decodeSamples } from './decoder';
 
 const [modelDirectory = ''] = process.argv.slice(2);
 const decoder = createDecoder(modelDirectory);
 
-process.on('message', (samples: Int16Array) => process.send?.(decodeUtterance(decoder, samples)));
+process.on('message', (request: DecoderRequest) => process.send?.(decodeSamples(decoder, request)));

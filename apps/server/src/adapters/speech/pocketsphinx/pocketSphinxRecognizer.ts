@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 
 import { attempt, Semaphore } from 'es-toolkit';
 
-import type { RecognizedWord, SpeechRecognizer } from '../speechRecognizer';
+import type { RecognitionStream, RecognizedWord, SpeechRecognizer } from '../speechRecognizer';
 import { loadBinding } from './binding';
 import { getModelOptions } from './decoder';
 import { requestWords, startDecoderProcess } from './decoderProcess';
@@ -15,7 +15,20 @@ export function isPocketSphinxInstalled(settings: PocketSphinxSettings): boolean
   return !loadError && modelPaths.every(path => existsSync(path));
 }
 
-/** Decodes in a pool of child processes, each of which starts when it is first needed. */
+/** A stream has its own process, because a decoder holds one open utterance. */
+function createDecoderStream(modelDirectory: string, signal: AbortSignal): RecognitionStream {
+  signal.throwIfAborted();
+  const decoderProcess = startDecoderProcess(modelDirectory);
+  signal.addEventListener('abort', () => decoderProcess.kill());
+  return {
+    continueUtterance: samples =>
+      requestWords(decoderProcess, { samples, endsUtterance: false }, signal),
+    finishUtterance: samples =>
+      requestWords(decoderProcess, { samples, endsUtterance: true }, signal),
+  };
+}
+
+/** Decodes chunks in a pool of child processes, each of which starts when it is first needed. */
 export function createPocketSphinxRecognizer(settings: PocketSphinxSettings): SpeechRecognizer {
   const semaphore = new Semaphore(settings.POCKETSPHINX_PROCESS_COUNT);
   const busyProcesses = new Set<ChildProcess>();
@@ -28,7 +41,7 @@ export function createPocketSphinxRecognizer(settings: PocketSphinxSettings): Sp
       idleProcesses.pop() ?? startDecoderProcess(settings.POCKETSPHINX_MODEL_DIRECTORY);
     busyProcesses.add(decoderProcess);
     try {
-      const words = await requestWords(decoderProcess, samples, signal);
+      const words = await requestWords(decoderProcess, { samples, endsUtterance: true }, signal);
       idleProcesses.push(decoderProcess);
       return words;
     } catch (error) {
@@ -48,6 +61,8 @@ export function createPocketSphinxRecognizer(settings: PocketSphinxSettings): Sp
       await semaphore.acquire();
       return decodeInPool(samples, signal).finally(() => semaphore.release());
     },
+    createRecognitionStream: ({ signal }) =>
+      createDecoderStream(settings.POCKETSPHINX_MODEL_DIRECTORY, signal),
     async close() {
       for (const decoderProcess of [...idleProcesses, ...busyProcesses]) decoderProcess.kill();
     },

@@ -1,5 +1,11 @@
 import { ConfigError } from '../../../parseSettings';
-import { SAMPLE_RATE_HZ, type SpeechRecognizer } from '../speechRecognizer';
+import { createRepeatingStream } from '../recognitionStream';
+import {
+  type RecognitionOptions,
+  type RecognizedWord,
+  SAMPLE_RATE_HZ,
+  type SpeechRecognizer,
+} from '../speechRecognizer';
 import { extractWords } from './extractWords';
 import { requestTranscription, type WhisperServer } from './requestTranscription';
 import type { WhisperSettings } from './settings';
@@ -19,19 +25,31 @@ function getWhisperServer(serverUrl: string, settings: WhisperSettings): Whisper
   };
 }
 
+async function recognizeSamples(
+  server: WhisperServer,
+  samples: Int16Array,
+  options: RecognitionOptions
+): Promise<RecognizedWord[]> {
+  const durationMs = Math.floor((samples.length * 1000) / SAMPLE_RATE_HZ);
+  return extractWords(await requestTranscription(server, samples, options), durationMs);
+}
+
 export function createWhisperRecognizer(settings: WhisperSettings): SpeechRecognizer {
   if (!settings.SPEECH_SERVER_URL) {
     throw new ConfigError('SPEECH_SERVER_URL: must be set when SPEECH_ENGINE is whisper');
   }
   const server = getWhisperServer(settings.SPEECH_SERVER_URL, settings);
+  const liveServer = getWhisperServer(
+    settings.LIVE_SPEECH_SERVER_URL ?? settings.SPEECH_SERVER_URL,
+    settings
+  );
   return {
     engine: 'whisper',
     languages: settings.SPEECH_LANGUAGES,
     concurrency: settings.SPEECH_CONCURRENCY,
-    async recognizeChunk(samples, options) {
-      const durationMs = Math.floor((samples.length * 1000) / SAMPLE_RATE_HZ);
-      return extractWords(await requestTranscription(server, samples, options), durationMs);
-    },
+    recognizeChunk: (samples, options) => recognizeSamples(server, samples, options),
+    createRecognitionStream: options =>
+      createRepeatingStream(samples => recognizeSamples(liveServer, samples, options)),
     close: () => Promise.resolve(),
   };
 }
