@@ -10,8 +10,8 @@ import { Button } from '../design/Button';
 import { FormField } from '../design/FormField';
 import { ScreenBody, ScreenFooter } from '../design/Screen';
 import { Text } from '../design/Text';
-import { CODE_INPUT_PROPS } from './inputProps';
 import { ResendCodeButton } from './ResendCodeButton';
+import { CODE_INPUT_PROPS } from './inputProps';
 import { useAuth } from './useAuth';
 
 const formSchema = resetPasswordRequestSchema.pick({ code: true, password: true });

@@ -14,9 +14,9 @@ import { FormField } from '../design/FormField';
 import { useErrorToast } from '../design/Toast';
 import { gap } from '../design/tokens';
 import { useAppNavigation } from '../navigation/routes';
-import { EMAIL_INPUT_PROPS } from './inputProps';
 import { OrganizationSignInSheet } from './OrganizationSignInSheet';
 import { OtherSignInMethods } from './OtherSignInMethods';
+import { EMAIL_INPUT_PROPS } from './inputProps';
 import { useAuth } from './useAuth';
 import { useSignInMethods } from './useSignInMethods';
 

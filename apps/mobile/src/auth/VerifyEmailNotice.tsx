@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { requestVerificationCode } from '../api/authApi';
 import { Notice } from '../design/Notice';
 import { useAccount, useSession } from '../session/useSession';
-import { useSignInMethods } from './useSignInMethods';
 import { VerifyEmailSheet } from './VerifyEmailSheet';
+import { useSignInMethods } from './useSignInMethods';
 
 /** Renders nothing once the email is verified, or when the server sends no mail. */
 export function VerifyEmailNotice(): ReactNode {

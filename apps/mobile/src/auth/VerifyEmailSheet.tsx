@@ -12,8 +12,8 @@ import { Sheet } from '../design/Sheet';
 import { Text } from '../design/Text';
 import { useToast } from '../design/Toast';
 import { useAccount, useSession } from '../session/useSession';
-import { CODE_INPUT_PROPS } from './inputProps';
 import { ResendCodeButton } from './ResendCodeButton';
+import { CODE_INPUT_PROPS } from './inputProps';
 
 export function VerifyEmailSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();

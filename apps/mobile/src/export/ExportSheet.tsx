@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { LoadingState } from '../design/LoadingState';
 import { Notice } from '../design/Notice';
 import { Sheet } from '../design/Sheet';
-import type { ExportRowProps } from './exportRowProps';
 import { MediaExportRow } from './MediaExportRow';
 import { TranscriptExportRows } from './TranscriptExportRows';
+import type { ExportRowProps } from './exportRowProps';
 
 interface ExportSheetProps {
   /** Its `transcriptId` names the transcript to export. */

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MODE_ICONS } from '../analysis/modeIcons';
+import { Button } from '../design/Button';
 import { TabHeader } from '../design/Header';
 import { IconButton } from '../design/IconButton';
 import { QueryFallback } from '../design/QueryFallback';

@@ -7,8 +7,8 @@ import { Screen } from '../design/Screen';
 import { useToast } from '../design/Toast';
 import type { ScreenProps } from '../navigation/routes';
 import { RecorderFallback } from '../recording/RecorderFallback';
-import { isActive } from '../recording/recorderState';
 import { RecordingView } from '../recording/RecordingView';
+import { isActive } from '../recording/recorderState';
 import { useSession } from '../session/useSession';
 
 export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {

@@ -14,8 +14,8 @@ import { Notice } from '../design/Notice';
 import { Panel } from '../design/Panel';
 import { Screen, ScreenBody } from '../design/Screen';
 import { Text } from '../design/Text';
-import { gap } from '../design/tokens';
 import { ValueRow } from '../design/ValueRow';
+import { gap } from '../design/tokens';
 import { useSession } from '../session/useSession';
 
 const STATEMENTS = [

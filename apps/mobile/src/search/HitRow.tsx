@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import { MarkedText } from '../design/MarkedText';
 import { Text } from '../design/Text';
+import { Touchable } from '../design/Touchable';
 import { createThemedStyles } from '../design/theme';
 import { gap, padding } from '../design/tokens';
-import { Touchable } from '../design/Touchable';
 
 interface HitRowProps {
   hit: SearchHit;

@@ -9,6 +9,11 @@ import { ApiError } from '../http/apiError';
 
 type NewProfile = Partial<typeof profiles.$inferInsert> & { email: string };
 
+export function requireEmail({ email }: ProfileRow): string {
+  if (email === null) throw new ApiError('account_deleted', 'The account was deleted');
+  return email;
+}
+
 /** An email has at most one verified and one unverified Profile. The verified one comes first. */
 export function listProfilesByEmail(database: Database, email: string): Promise<ProfileRow[]> {
   return database

@@ -8,6 +8,7 @@ import {
 } from '@quotepin/contracts';
 
 import { getAccount, getProfile } from '../account/getAccount';
+import { requireEmail } from '../account/profileRows';
 import type { Dependencies } from '../dependencies';
 import {
   type App,
@@ -62,7 +63,7 @@ export function registerPasswordResetRoutes(app: App, dependencies: Dependencies
   app.openapi(sendResetCodeRoute, async context => {
     requireMailer(mailer);
     const { email } = context.req.valid('json');
-    await codeRequestLimiter.countRequest({ account: email, address: getClientAddress(context) });
+    await codeRequestLimiter.countRequest({ email, address: getClientAddress(context) });
     await sendPasswordResetCode(dependencies, email);
     return context.body(null, 204);
   });
@@ -70,7 +71,7 @@ export function registerPasswordResetRoutes(app: App, dependencies: Dependencies
   app.openapi(resetPasswordRoute, async context => {
     const request = context.req.valid('json');
     const response = await wrongCodeLimiter.countFailure(
-      { account: request.email, address: getClientAddress(context) },
+      { email: request.email, address: getClientAddress(context) },
       () => resetPassword(dependencies, request)
     );
     return context.json(response, 200);
@@ -84,18 +85,21 @@ export function registerEmailVerificationRoutes(app: App, dependencies: Dependen
 
   app.openapi(sendVerificationCodeRoute, async context => {
     requireMailer(mailer);
-    const { ownerId } = context.var.session;
-    await codeRequestLimiter.countRequest({ account: ownerId, address: getClientAddress(context) });
-    await sendEmailCode(dependencies, await getProfile(database, ownerId), 'email_verification');
+    const profile = await getProfile(database, context.var.session.ownerId);
+    await codeRequestLimiter.countRequest({
+      email: requireEmail(profile),
+      address: getClientAddress(context),
+    });
+    await sendEmailCode(dependencies, profile, 'email_verification');
     return context.body(null, 204);
   });
 
   app.openapi(verifyEmailRoute, async context => {
-    const { ownerId } = context.var.session;
-    const profile = await wrongCodeLimiter.countFailure(
-      { account: ownerId, address: getClientAddress(context) },
-      () => verifyEmail(database, ownerId, context.req.valid('json').code)
+    const profile = await getProfile(database, context.var.session.ownerId);
+    const verifiedProfile = await wrongCodeLimiter.countFailure(
+      { email: requireEmail(profile), address: getClientAddress(context) },
+      () => verifyEmail(database, profile.id, context.req.valid('json').code)
     );
-    return context.json(await getAccount(database, profile), 200);
+    return context.json(await getAccount(database, verifiedProfile), 200);
   });
 }

@@ -71,7 +71,7 @@ describe.each([VERIFICATION, RESET])('$name', flow => {
   test('refuses the right code after too many wrong ones', async () => {
     const { client, code } = await startFlow(flow);
     await Promise.all(
-      range(RATE_LIMITS.wrongCode.perAccount).map(() =>
+      range(RATE_LIMITS.wrongCode.perEmail).map(() =>
         flow.submitCode(client, changeFirstDigit(code))
       )
     );
@@ -82,7 +82,7 @@ describe.each([VERIFICATION, RESET])('$name', flow => {
     const client = await server.signIn();
     await Promise.all(range(20).map(() => flow.requestCode(client)));
     expect(server.mailLines.filter(line => line.includes(client.profile.email))).toHaveLength(
-      RATE_LIMITS.codeRequest.perAccount
+      RATE_LIMITS.codeRequest.perEmail
     );
   });
 
@@ -92,6 +92,16 @@ describe.each([VERIFICATION, RESET])('$name', flow => {
       'mail_unavailable'
     );
   });
+});
+
+test('deleting and recreating an account does not reset its code limit', async () => {
+  const client = await server.signIn();
+  const { email } = client.profile;
+  await Promise.all(
+    range(RATE_LIMITS.codeRequest.perEmail).map(() => VERIFICATION.requestCode(client))
+  );
+  await client.fetchJson('DELETE', '/account', { confirmationEmail: email });
+  expect((await VERIFICATION.requestCode(await server.signIn(email))).status).toBe(429);
 });
 
 test('a verification code does not reset the password', async () => {

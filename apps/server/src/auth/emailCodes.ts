@@ -3,6 +3,7 @@ import { randomInt } from 'node:crypto';
 import { EMAIL_CODE_LENGTH } from '@quotepin/contracts';
 import { and, eq, gt, sql } from 'drizzle-orm';
 
+import { requireEmail } from '../account/profileRows';
 import type { Mailer } from '../adapters/mail/mailer';
 import { NOW } from '../db/columns';
 import type { OwnerTransaction } from '../db/ownerTransaction';
@@ -38,10 +39,10 @@ export function createInvalidCodeError(): ApiError {
 
 export async function sendEmailCode(
   { database, logger, mailer }: Dependencies,
-  { id: ownerId, email }: ProfileRow,
+  profile: ProfileRow,
   purpose: EmailCodePurpose
 ): Promise<void> {
-  if (!email) throw new ApiError('account_deleted', 'The account was deleted');
+  const email = requireEmail(profile);
   const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
   const columns = {
     codeHash: hashToken(code),
@@ -49,7 +50,7 @@ export async function sendEmailCode(
   };
   await database
     .insert(emailCodes)
-    .values({ ...columns, ownerId, purpose })
+    .values({ ...columns, ownerId: profile.id, purpose })
     .onConflictDoUpdate({ target: [emailCodes.ownerId, emailCodes.purpose], set: columns });
   try {
     await mailer.sendMail({

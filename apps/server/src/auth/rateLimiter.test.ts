@@ -17,7 +17,7 @@ const passwordVerifier = {
 const server = await startTestServer({ adapters: { passwordVerifier }, hasWorker: false });
 afterAll(server.stop);
 const { database } = server.dependencies;
-const { perAccount, perAddress } = RATE_LIMITS.wrongPassword;
+const { perEmail, perAddress } = RATE_LIMITS.wrongPassword;
 
 async function getSignInStatus({
   email,
@@ -48,26 +48,26 @@ test('parallel requests to two API instances share one limit', async () => {
   onTestFinished(secondApi.stop);
   const email = await createAccount();
   const signIns = [server.url, secondApi.url].flatMap(url => buildWrongSignIns(20, { email, url }));
-  expect(await countStatuses(signIns)).toEqual({ 401: perAccount, 429: 40 - perAccount });
+  expect(await countStatuses(signIns)).toEqual({ 401: perEmail, 429: 40 - perEmail });
 });
 
 test('over the limit, the right password is refused too', async () => {
   const email = await createAccount();
-  await countStatuses(buildWrongSignIns(perAccount, { email }));
+  await countStatuses(buildWrongSignIns(perEmail, { email }));
   expect(await getSignInStatus({ email })).toBe(429);
 });
 
 test('the limit ends with its window', async () => {
   const email = await createAccount();
-  await countStatuses(buildWrongSignIns(perAccount, { email }));
+  await countStatuses(buildWrongSignIns(perEmail, { email }));
   await database.update(rateLimits).set({ expire: Date.now() });
   expect(await getSignInStatus({ email })).toBe(200);
 });
 
 test('failures from one address are limited across accounts', async () => {
   const address = '192.0.2.1';
-  const emails = await Promise.all(range(perAddress / perAccount).map(createAccount));
-  await countStatuses(emails.flatMap(email => buildWrongSignIns(perAccount, { email, address })));
+  const emails = await Promise.all(range(perAddress / perEmail).map(createAccount));
+  await countStatuses(emails.flatMap(email => buildWrongSignIns(perEmail, { email, address })));
   expect(await getSignInStatus({ email: await createAccount(), address })).toBe(429);
 });
 

@@ -8,9 +8,9 @@ import { ApiError } from '../http/apiError';
 import { hashToken } from '../http/session';
 
 export const RATE_LIMITS = {
-  wrongPassword: { perAccount: 10, perAddress: 300, windowSec: 15 * 60 },
-  wrongCode: { perAccount: 5, perAddress: 300, windowSec: 15 * 60 },
-  codeRequest: { perAccount: 5, perAddress: 500, windowSec: 60 * 60 },
+  wrongPassword: { perEmail: 10, perAddress: 300, windowSec: 15 * 60 },
+  wrongCode: { perEmail: 5, perAddress: 300, windowSec: 15 * 60 },
+  codeRequest: { perEmail: 5, perAddress: 500, windowSec: 60 * 60 },
 };
 
 /**
@@ -19,15 +19,14 @@ export const RATE_LIMITS = {
  */
 const MAX_RUNNING_ATTEMPT_COUNT = 4;
 
-export interface RateLimitKeys {
-  /** An email or a Profile id. */
-  account: string;
+interface RateLimitKeys {
+  email: string;
   /** The client's network address. */
   address: string;
 }
 
-/** Each method throws `rate_limited` when the account or the address is over its limit. */
-export interface RateLimiter {
+/** Each method throws `rate_limited` when the email or the address is over its limit. */
+interface RateLimiter {
   countRequest(keys: RateLimitKeys): Promise<void>;
   /** Counts before `runAttempt` and refunds a success, so parallel requests gain no attempts. */
   countFailure<T>(keys: RateLimitKeys, runAttempt: () => Promise<T>): Promise<T>;
@@ -44,7 +43,7 @@ export function createRateLimiter(
   database: DatabasePool,
   name: keyof typeof RATE_LIMITS
 ): RateLimiter {
-  const { perAccount, perAddress, windowSec } = RATE_LIMITS[name];
+  const { perEmail, perAddress, windowSec } = RATE_LIMITS[name];
   const createCounter = (scope: keyof RateLimitKeys, points: number): RateLimiterPostgres =>
     new RateLimiterPostgres({
       storeClient: database.$client,
@@ -54,13 +53,13 @@ export function createRateLimiter(
       points,
       duration: windowSec,
     });
-  const accountCounter = createCounter('account', perAccount);
+  const emailCounter = createCounter('email', perEmail);
   const addressCounter = createCounter('address', perAddress);
   const runningAttempts = new Semaphore(MAX_RUNNING_ATTEMPT_COUNT);
 
-  async function countRequest({ account, address }: RateLimitKeys): Promise<void> {
-    // The account comes first, so that retries on one blocked account do not block a shared address.
-    await accountCounter.consume(hashToken(account)).catch(throwRateLimitError);
+  async function countRequest({ email, address }: RateLimitKeys): Promise<void> {
+    // The email comes first, so that retries on one blocked email do not block a shared address.
+    await emailCounter.consume(hashToken(email)).catch(throwRateLimitError);
     await addressCounter.consume(hashToken(address)).catch(throwRateLimitError);
   }
 
@@ -72,7 +71,7 @@ export function createRateLimiter(
         await countRequest(keys);
         const result = await runAttempt();
         await Promise.all([
-          accountCounter.reward(hashToken(keys.account)),
+          emailCounter.reward(hashToken(keys.email)),
           addressCounter.reward(hashToken(keys.address)),
         ]);
         return result;

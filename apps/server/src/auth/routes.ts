@@ -72,7 +72,7 @@ export function registerPublicAuthRoutes(app: App, dependencies: Dependencies): 
 
   app.openapi(passwordSignInRoute, async context => {
     const request = context.req.valid('json');
-    const keys = { account: request.email, address: getClientAddress(context) };
+    const keys = { email: request.email, address: getClientAddress(context) };
     const response = await signInWithPassword(dependencies, request, runAttempt =>
       wrongPasswordLimiter.countFailure(keys, runAttempt)
     );

@@ -7,7 +7,6 @@ import {
 } from '@quotepin/contracts';
 import { sql } from 'drizzle-orm';
 
-import { runOwnerTransaction } from '../db/ownerTransaction';
 import { files } from '../db/tables/files';
 import type { Dependencies } from '../dependencies';
 import { type App, describeJsonBody, describeJsonResponses } from '../http/openApi';

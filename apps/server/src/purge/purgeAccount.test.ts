@@ -72,6 +72,17 @@ async function seedAccount() {
     fileIds: [file.id],
     prompt: marker,
   });
+  await client.fetchJson('POST', '/bookmarks', { id: randomUUID(), fileId: file.id, timeMs: 0 });
+  await client.fetchJson('POST', '/review-orders', { id: randomUUID(), fileId: file.id });
+  await client.fetchJson('PUT', '/billing/plan-request', { plan: 'pro' });
+  await client.fetchJson('PUT', `/templates/${randomUUID()}`, {
+    mutationId: randomUUID(),
+    field: 'Legal',
+    name: marker,
+    description: '',
+    prompt: '',
+    sections: [{ heading: 'Dates', factKind: 'chronology' }],
+  });
   return { client, marker };
 }
 

@@ -87,7 +87,7 @@ export const account = {
     },
     training: {
       title: 'Never used for training',
-      text: 'Quotepin trains no model on your data. Your audio and text go only to your server, and to the storage, speech engine and language model that its operator chose. Every request tells the language model not to store it.',
+      text: 'Quotepin trains no model on your data. Unless you share them, your audio and text go only to your server, and to the storage, speech engine and language model that its operator chose. The language model is told not to store what it receives.',
     },
     access: {
       title: 'Who can see your data',
@@ -116,7 +116,7 @@ export const account = {
   deleted: {
     title: 'This account was deleted',
     message:
-      'This phone has the only copy of what is listed below. Save what you want to keep, then erase the account’s data.',
+      'These recordings never reached the server. Save what you want to keep, then erase the account’s data.',
     save: 'Save “{{title}}”',
     erase: 'Erase and sign out',
     confirmTitle: 'Erase from this phone?',

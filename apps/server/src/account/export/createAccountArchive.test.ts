@@ -31,6 +31,24 @@ test("an empty account's archive has its Profile and nothing of another user", a
   expect(parseJson(archive['account.json']).profile).toEqual(client.profile);
 });
 
+test("account.json has the user's templates and review orders", async () => {
+  const client = await server.signIn();
+  const order = { id: randomUUID(), fileId: (await seedFile(client)).id };
+  await client.fetchJson('POST', '/review-orders', order);
+  await client.fetchJson('PUT', `/templates/${randomUUID()}`, {
+    mutationId: randomUUID(),
+    field: 'Legal',
+    name: 'Timeline',
+    description: '',
+    prompt: '',
+    sections: [{ heading: 'Dates', factKind: 'chronology' }],
+  });
+  expect(parseJson((await downloadArchive(client))['account.json'])).toMatchObject({
+    templates: [{ name: 'Timeline' }],
+    reviewOrders: [order],
+  });
+});
+
 test('an original keeps its bytes and gets the extension of its format', async () => {
   const client = await server.signIn();
   const bytes = Buffer.concat([WAV_SIGNATURE, randomBytes(200_000)]);

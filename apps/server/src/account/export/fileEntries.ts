@@ -1,3 +1,5 @@
+import { buffer } from 'node:stream/consumers';
+
 import {
   bookmarkSchema,
   fileSchema,
@@ -7,7 +9,6 @@ import {
 import { createSafeFileName, formatSrt, formatTxt } from '@quotepin/core';
 import { eq } from 'drizzle-orm';
 import { fileTypeFromBuffer } from 'file-type';
-import { buffer } from 'node:stream/consumers';
 
 import { getOriginalKey } from '../../adapters/media-store/mediaKeys';
 import type { MediaStore } from '../../adapters/media-store/mediaStore';
