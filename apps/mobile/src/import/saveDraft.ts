@@ -1,5 +1,6 @@
 import type { FileDetails, Subtitles } from '@quotepin/contracts';
 
+import { saveCheckpoint } from '../recording/recordingDraft';
 import type { Session } from '../session/openSession';
 import { type FileDraft, getSubtitleUri } from '../sync/fileDraft';
 import { uploadOperation } from '../sync/uploadOperation';
@@ -13,9 +14,14 @@ interface DraftSubmission {
 
 /** Puts the file in the Library with its final details, and queues its upload. */
 export async function saveDraft(
-  { device: { fileSystem }, queue, storage }: Session,
+  session: Session,
   { draft, stagedPath, details, subtitles }: DraftSubmission
 ): Promise<void> {
+  const {
+    device: { fileSystem },
+    queue,
+    storage,
+  } = session;
   const file = {
     ...draft.file,
     ...details,
@@ -32,5 +38,7 @@ export async function saveDraft(
     );
   }
   if (stagedPath) await fileSystem.moveFile(stagedPath, storage.resolveUri(draft.localUri));
-  await queue.enqueue(uploadOperation, savedDraft);
+  // A recording's upload has been queued since its first second.
+  if (file.source === 'recorded') await saveCheckpoint(session, savedDraft);
+  else await queue.enqueue(uploadOperation, savedDraft);
 }

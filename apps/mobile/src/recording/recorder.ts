@@ -6,7 +6,6 @@ import { AppError } from '../appError';
 import { addBookmarkOperation } from '../bookmarks/operations';
 import { createSerialExecutor } from '../serialExecutor';
 import { beginRecording, type RecorderContext } from './beginRecording';
-import { mergeRepeatedUploads } from './mergeRepeatedUploads';
 import {
   type ActiveRecording,
   isActive,
@@ -102,7 +101,6 @@ export async function openRecorder(context: RecorderContext): Promise<Recorder> 
 
   // The app must also open on a full disk. The next launch repeats the recovery.
   await recoverRecordings(context).catch(noop);
-  mergeRepeatedUploads(queue);
 
   return {
     state,

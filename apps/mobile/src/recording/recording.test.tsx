@@ -19,7 +19,8 @@ test('leaving Name & Save keeps the recording under its default title, and uploa
   await phone.findByText('Name & Save');
   await phone.pressLabel('Back');
 
-  expect(await phone.findByRole('button', { name: /^Recording, .*Ready/ })).toBeOnTheScreen();
+  const fileCard = await phone.findByRole('button', { name: /^Recording, / });
+  await waitFor(() => expect(fileCard).toHaveTextContent(/Ready/));
 });
 
 test('Back asks before it ends the recording', async () => {

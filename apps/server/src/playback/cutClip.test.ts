@@ -4,7 +4,7 @@ import { writeFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 
 import { createMediaFile } from '../../../../tests/support/mediaFixtures';
-import { runInTemporaryDirectory } from '../transcription/temporaryDirectory';
+import { runInTemporaryDirectory } from '../adapters/temporaryDirectory';
 import { cutClip } from './cutClip';
 
 const SAMPLES_PER_MS = 16;

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { CLIP_DURATION_MS } from '@quotepin/contracts';
 
 import { runFfmpeg } from '../adapters/ffmpeg/runFfmpeg';
-import { runInTemporaryDirectory } from '../transcription/temporaryDirectory';
+import { runInTemporaryDirectory } from '../adapters/temporaryDirectory';
 
 const CLIP_TIMEOUT_MS = 30_000;
 

@@ -1,3 +1,4 @@
+import { UNSPACED_SCRIPTS } from '@quotepin/core';
 import { sortBy, uniq } from 'es-toolkit';
 
 import type { NewSegment } from '../transcripts/replaceTranscript';
@@ -16,11 +17,10 @@ const MAX_PAUSE_MS = 3000;
 const SENTENCE_END_PATTERN = /\p{Sentence_Terminal}[\p{Pe}\p{Pf}"']*$/u;
 const ABBREVIATION_PATTERN = /^(Mr|Mrs|Ms|Dr|Prof|St|vs|\p{Lu}|(\p{L}\.)+\p{L})\.$/u;
 
-// The last two ranges are CJK punctuation and full-width forms.
-const UNSPACED_CHARACTER =
-  /[\p{sc=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\u3000-\u303f\uff00-\uff65]/u;
-const UNSPACED_END_PATTERN = new RegExp(`${UNSPACED_CHARACTER.source}$`, 'u');
-const UNSPACED_START_PATTERN = new RegExp(`^${UNSPACED_CHARACTER.source}`, 'u');
+/** The two ranges are CJK punctuation and full-width forms. */
+const UNSPACED_CHARACTER = `[${UNSPACED_SCRIPTS}\u3000-\u303f\uff00-\uff65]`;
+const UNSPACED_END_PATTERN = new RegExp(`${UNSPACED_CHARACTER}$`, 'u');
+const UNSPACED_START_PATTERN = new RegExp(`^${UNSPACED_CHARACTER}`, 'u');
 
 function isSentenceEnd(wordText: string): boolean {
   return SENTENCE_END_PATTERN.test(wordText) && !ABBREVIATION_PATTERN.test(wordText);

@@ -3,6 +3,7 @@ import { stat } from 'node:fs/promises';
 import { MediaError } from '../adapters/ffmpeg/mediaError';
 import { type ProbedMedia, probeMedia } from '../adapters/ffmpeg/probeMedia';
 import { getOriginalKey, getPlaybackKey } from '../adapters/media-store/mediaKeys';
+import { runInTemporaryDirectory } from '../adapters/temporaryDirectory';
 import { runOwnerTransaction } from '../db/ownerTransaction';
 import type { FileRow } from '../db/tables/files';
 import { transcriptionRuns } from '../db/tables/transcriptionRuns';
@@ -15,7 +16,6 @@ import { hasChunks } from './chunkRows';
 import { failRun } from './endRun';
 import { type ActiveRun, findActiveRun, getRunPayload, updateActiveRun } from './runRows';
 import { startRecognition } from './startRecognition';
-import { runInTemporaryDirectory } from './temporaryDirectory';
 
 /** The base timeout of the job covers this much audio beyond the file's estimated duration. */
 const DURATION_TOLERANCE_SEC = 10 * 60;

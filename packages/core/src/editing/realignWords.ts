@@ -1,9 +1,9 @@
 import type { Segment, Word } from '@quotepin/contracts';
 import { diffArrays } from 'diff';
 
+import { UNSPACED_SCRIPTS } from '../language';
 import { type LocatedWord, locateWords, type SegmentText } from '../wordRanges';
 
-const UNSPACED_SCRIPTS = '\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}\\p{sc=Thai}';
 /** A word of a script with spaces, or any other single character. */
 const TOKEN_PATTERN = new RegExp(`[^\\s${UNSPACED_SCRIPTS}]+|[^]`, 'gu');
 /** Bounds the quadratic cost of the diff. A larger edit counts as a full rewrite. */

@@ -1,3 +1,4 @@
+import { UNSPACED_SCRIPTS } from '../language';
 import type { TextRange } from '../wordRanges';
 import { normalizeWord } from './normalizeWord';
 
@@ -6,20 +7,8 @@ export interface SearchToken extends TextRange {
   text: string;
 }
 
-/** Scripts that put no space between words, or none before a particle. */
-const UNSPACED_SCRIPTS = [
-  'Han',
-  'Hiragana',
-  'Katakana',
-  'Hangul',
-  'Thai',
-  'Lao',
-  'Khmer',
-  'Myanmar',
-];
-const KANA_LONG_VOWELS = '\u30FC\uFF70';
-const UNSPACED_CHARACTERS =
-  UNSPACED_SCRIPTS.map(script => `\\p{Script=${script}}`).join('') + KANA_LONG_VOWELS;
+/** Hangul has spaces, but none before a particle. */
+const UNSPACED_CHARACTERS = `${UNSPACED_SCRIPTS}\\p{sc=Hangul}`;
 
 /** Letters that belong to the previous one: decomposed Hangul, and half-width voicing marks. */
 const COMBINING_LETTERS = '\u1160-\u11FF\uFF9E\uFF9F';

@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
@@ -10,12 +8,10 @@ import { pipeline } from 'node:stream/promises';
 import { NoSuchKey } from '@aws-sdk/client-s3';
 import { getPartCount, type UploadLayout } from '@quotepin/core';
 
+import { runInTemporaryDirectory } from '../temporaryDirectory';
 import { hashStream } from './hashStream';
 import type { MediaStore } from './mediaStore';
 import type { S3Bucket } from './s3Bucket';
-
-/** The transcription jobs delete such directories after a killed worker has left them behind. */
-const TEMPORARY_DIRECTORY_PREFIX = 'quotepin-decode-';
 
 function getPartsPrefix(key: string): string {
   return `${key}.parts/`;
@@ -63,16 +59,12 @@ export function createS3MediaStore(bucket: S3Bucket): MediaStore {
 
     readObject: (key, range) => bucket.getStream(key, range),
 
-    async readObjectByPath(key, readPath) {
-      const directory = await mkdtemp(join(tmpdir(), TEMPORARY_DIRECTORY_PREFIX));
-      try {
+    readObjectByPath: (key, readPath) =>
+      runInTemporaryDirectory(async directory => {
         const path = join(directory, basename(key));
         await pipeline(await bucket.getStream(key), createWriteStream(path));
-        return await readPath(path);
-      } finally {
-        await rm(directory, { recursive: true, force: true });
-      }
-    },
+        return readPath(path);
+      }),
 
     async deleteObjects(prefix) {
       await bucket.abortUploads(prefix);

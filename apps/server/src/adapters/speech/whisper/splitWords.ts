@@ -1,7 +1,6 @@
-import type { TextRange } from '@quotepin/core';
+import { type TextRange, UNSPACED_SCRIPTS } from '@quotepin/core';
 
-const UNSPACED_SCRIPT_PATTERN =
-  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
+const UNSPACED_SCRIPT_PATTERN = new RegExp(`[${UNSPACED_SCRIPTS}]`, 'u');
 
 /** The end of a separator that belongs to the next word, such as an opening quote or a `$`. */
 const WORD_PREFIX_PATTERN = /(«\s)?(?<=\s)\S*$|[\p{Ps}\p{Pi}]*$/u;

@@ -2,7 +2,7 @@ import { lstat, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-const DIRECTORY_PREFIX = 'quotepin-decode-';
+const DIRECTORY_PREFIX = 'quotepin-work-';
 /** Longer than the timeout of any decode job. */
 const MAX_DIRECTORY_AGE_MS = 2 * 60 * 60 * 1000;
 
@@ -11,7 +11,7 @@ async function removeIfAbandoned(directory: string): Promise<void> {
   if (Date.now() - mtimeMs > MAX_DIRECTORY_AGE_MS) await rm(directory, { recursive: true });
 }
 
-/** Removes the decoded audio that a killed worker left on this machine. */
+/** Removes the audio that a killed process left on this machine. */
 async function removeAbandonedDirectories(): Promise<void> {
   const names = (await readdir(tmpdir())).filter(name => name.startsWith(DIRECTORY_PREFIX));
   // A directory can belong to another system user, or be removed by another job at the same time.
