@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit';
 
-import type { Word } from '../lexicon/wordSenses';
+import { isGeneric, type Word } from '../lexicon/wordSenses';
 import { getStem } from '../text/tokenizer';
 import type { Value } from '../values/value';
 import { getComparableSizes, hasDifferentValue } from './compareValues';
@@ -30,7 +30,7 @@ export function canBeSameEvent(
     !areAboutDifferentPeriods(first, second) &&
     haveSimilarMagnitudes(first, second) &&
     countSameThing(first, second, matcher) &&
-    !haveContrast(describeEvent(first, matcher), describeEvent(second, matcher), matcher)
+    !haveContrast(describeEvent(first), describeEvent(second), matcher)
   );
 }
 
@@ -104,10 +104,7 @@ function isPartitive({ value, sentence }: ValueStatement): boolean {
   return value.kind === 'count' && sentence.text.startsWith(' of ', value.end);
 }
 
-function describeEvent(
-  { sentence, value, clauseWords, terms }: ValueStatement,
-  matcher: TermMatcher
-): Description {
+function describeEvent({ sentence, value, clauseWords, terms }: ValueStatement): Description {
   const circumstanceStart = sentence.tokens.find(
     ({ offset, partOfSpeech, normal }) =>
       offset >= value.end && partOfSpeech === 'ADP' && !DEFINING_PREPOSITIONS.includes(normal)
@@ -115,7 +112,6 @@ function describeEvent(
   const words = clauseWords.filter(word => word.offset < (circumstanceStart?.offset ?? Infinity));
   if (!('unit' in value)) return { words, terms };
   // Generic verbs tell times apart ("came", "left"), but not quantities ("took", "ran").
-  const isGenericVerb = (word: Word): boolean =>
-    word.partOfSpeech === 'VERB' && matcher.isGeneric(word);
+  const isGenericVerb = (word: Word): boolean => word.partOfSpeech === 'VERB' && isGeneric(word);
   return { words: words.filter(word => !isGenericVerb(word) && word.lemma !== value.unit), terms };
 }

@@ -1,4 +1,4 @@
-import { isPersonNoun } from '../lexicon/wordSenses';
+import { isGeneric, isPersonNoun } from '../lexicon/wordSenses';
 import type { Token } from '../text/tokenizer';
 import { extractValues } from '../values/extractValues';
 import { hasDifferentValue } from './compareValues';
@@ -47,7 +47,7 @@ function affirmsPredicate(
 ): boolean {
   if (SPEECH_VERBS.has(predicate.lemma)) return words.some(word => SPEECH_VERBS.has(word.lemma));
   // "Did you use the phone?" asks about the phone, whichever verb the other speaker chooses.
-  if (sentence.isQuestion && matcher.isGeneric(predicate)) return true;
+  if (sentence.isQuestion && isGeneric(predicate)) return true;
   return words.some(word => matcher.getSimilarity(predicate, word) > 0);
 }
 

@@ -1,3 +1,4 @@
+import { isGeneric } from '../lexicon/wordSenses';
 import { getExpectedKind, isAnswer } from './questions';
 import type { ValueStatement } from './statement';
 import { discountByCoverage, type TermMatcher } from './termMatcher';
@@ -61,7 +62,7 @@ function isClauseUnmatched(
   return (
     clauseWords.length > 1 &&
     !clauseWords.some(word =>
-      matcher.isGeneric(word) ? terms.get(word.stem)?.weight === 1 : matcher.hasMatch(word, terms)
+      isGeneric(word) ? terms.get(word.stem)?.weight === 1 : matcher.hasMatch(word, terms)
     )
   );
 }

@@ -1,6 +1,6 @@
 import { memoize, orderBy, sumBy } from 'es-toolkit';
 
-import { getRarity, type Word } from '../lexicon/wordSenses';
+import { getRarity, isGeneric, type Word } from '../lexicon/wordSenses';
 import type { Sentence } from '../text/sentences';
 import type { Term, Terms } from './terms';
 import { createEventWordMeasure } from './wordRelations';
@@ -11,8 +11,6 @@ export interface TermMatcher {
   getInformation(word: Word): number;
   /** From 0 to 1, where 1 is the same stem. */
   getSimilarity(first: Word, second: Word): number;
-  /** True for a word with too many meanings to relate to others, such as `put` or `go`. */
-  isGeneric(word: Word): boolean;
   hasMatch(word: Word, terms: Terms): boolean;
   /** The information of `source` that `target` repeats, in the same words or in related ones. */
   getSharedInformation(source: Terms, target: Terms): number;
@@ -26,7 +24,6 @@ const MIN_MAIN_TERM_WEIGHT = 0.5;
 const MAX_MAIN_TERM_COUNT = 8;
 const MIN_MATCH_STRENGTH = 0.55;
 const MAX_GENERIC_SIMILARITY = 0.6;
-const MAX_GENERIC_RARITY = 0.5;
 
 export function createTermMatcher(sentences: Sentence[]): TermMatcher {
   const sentenceCounts = new Map<string, number>();
@@ -45,10 +42,6 @@ export function createTermMatcher(sentences: Sentence[]): TermMatcher {
   function getSimilarity(first: Word, second: Word): number {
     const isLimited = first.stem !== second.stem && (isGeneric(first) || isGeneric(second));
     return Math.min(measureSimilarity(first, second), isLimited ? MAX_GENERIC_SIMILARITY : 1);
-  }
-
-  function isGeneric({ lemma }: Word): boolean {
-    return getCachedRarity(lemma) <= MAX_GENERIC_RARITY;
   }
 
   function hasMatch(word: Word, terms: Terms): boolean {
@@ -81,7 +74,6 @@ export function createTermMatcher(sentences: Sentence[]): TermMatcher {
     sentenceCount: sentences.length,
     getInformation,
     getSimilarity,
-    isGeneric,
     hasMatch,
     getSharedInformation,
     getTotalInformation,

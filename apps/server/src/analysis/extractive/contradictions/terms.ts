@@ -1,6 +1,7 @@
 import type { TextRange } from '@quotepin/core';
 
-import { findSenses } from '../lexicon/wordNet';
+import { readPhrasalVerb } from '../lexicon/phrasalVerbs';
+import { isGeneric } from '../lexicon/wordSenses';
 import { isContentWord } from '../text/contentWords';
 import type { Sentence } from '../text/sentences';
 import type { Token } from '../text/tokenizer';
@@ -25,9 +26,6 @@ const FRAME_WORDS = new Set(
 const ORDER_WORDS = new Set(['first', 'second', 'third', 'fourth', 'last']);
 const FUNCTION_WORD_TAGS = new Set(['AUX', 'ADP']);
 const ARTICLES = new Set(['the', 'a']);
-const PARTICLES = new Set(['up', 'down', 'out', 'off', 'back', 'away', 'around']);
-/** An object can stand between a verb and its particle: `give the keys back`. */
-const MAX_PARTICLE_DISTANCE = 3;
 
 /** Returns the words of `tokens` that can identify an event. A phrasal verb becomes one word. */
 export function getEventWords(tokens: Token[]): Token[] {
@@ -64,8 +62,8 @@ function readEventWord(token: Token, index: number, tokens: Token[]): Token | un
     return { ...token, partOfSpeech: 'NOUN' };
   if (!isContentWord(token) || token.partOfSpeech === 'NUM' || token.partOfSpeech === 'ADV')
     return undefined;
-  if (token.partOfSpeech !== 'VERB') return token;
-  return joinParticle(token, tokens.slice(index + 1, index + 1 + MAX_PARTICLE_DISTANCE));
+  // "Lock up" is still "lock", but "give up" is not "give".
+  return (isGeneric(token) && readPhrasalVerb(tokens, index)) || token;
 }
 
 function followsArticle(tokens: Token[], index: number): boolean {
@@ -74,10 +72,4 @@ function followsArticle(tokens: Token[], index: number): boolean {
       ? 2
       : 1;
   return ARTICLES.has(tokens[index - distance]?.normal ?? '');
-}
-
-function joinParticle(verb: Token, followingTokens: Token[]): Token {
-  const particle = followingTokens.find(token => PARTICLES.has(token.normal))?.normal;
-  if (!particle || findSenses(`${verb.lemma}_${particle}`).length === 0) return verb;
-  return { ...verb, lemma: `${verb.lemma}_${particle}`, stem: `${verb.stem}_${particle}` };
 }

@@ -1,10 +1,10 @@
 import { takeRightWhile } from 'es-toolkit';
 
-import { isNoun } from '../text/contentWords';
 import type { Sentence } from '../text/sentences';
 import { joinNormalWords } from '../text/tokenizer';
 import type { Turn } from '../text/turns';
 import { extractValues } from '../values/extractValues';
+import { isEventName } from '../values/isEventName';
 import type { Value } from '../values/value';
 import { type Clause, splitClauses } from './clauses';
 import { getDimension } from './compareValues';
@@ -54,7 +54,12 @@ function readValues(sentence: Sentence, turn: Turn): Omit<ValueStatement, 'terms
   const clauses = values.length > 0 ? splitClauses(sentence) : [];
   const statements = values.flatMap(value => {
     const clause = clauses.findLast(({ tokens }) => tokens.some(token => token.offset < value.end));
-    if (!clause || clause.isHypothetical || isNegated(value, clause) || isEventName(value, clause))
+    if (
+      !clause ||
+      clause.isHypothetical ||
+      isNegated(value, clause) ||
+      isEventName(value, clause.tokens)
+    )
       return [];
     const exchangeTokens = [...turn.questionSentences, clause].flatMap(({ tokens }) => tokens);
     return {
@@ -75,17 +80,5 @@ function isNegated(value: Value, { tokens, negator }: Clause): boolean {
   return (
     precedingTokens.some(token => token === negator) &&
     !precedingTokens.some(token => NEGATION_ENDING_WORDS.includes(token.normal))
-  );
-}
-
-/** `The October meeting` names an event, and does not date it. */
-function isEventName(value: Value, { tokens }: Clause): boolean {
-  const previousToken = tokens.findLast(token => token.offset < value.start);
-  const nextToken = tokens.find(token => token.offset >= value.end);
-  return (
-    value.kind === 'date' &&
-    previousToken?.partOfSpeech === 'DET' &&
-    nextToken !== undefined &&
-    isNoun(nextToken)
   );
 }

@@ -20,7 +20,9 @@ function findQuotes(factKind, ...texts) {
 it.each([
   ['figures', 'The deposit was five thousand dollars.', 'The blue one was parked outside.'],
   ['people', 'The keys went to Renny Salcedo.', "I'm flying to Paris on Monday."],
+  ['people', 'We hired Mill Road Bakery.', 'The van stopped on Canal Street.'],
   ['documents', 'The invoice came late.', 'We report to the owner.'],
+  ['documents', 'The invoice came late.', 'Did you read the contract?'],
   ['decisions', 'We decided to close the shop.', 'If we decided to sell, the staff would leave.'],
   ['actionItems', "I'll send the draft on Friday.", "I'll never forget that storm."],
   ['actionItems', 'Then Olga will write the runbook.', 'The rain will stop the match.'],

@@ -16,6 +16,7 @@ const MIN_QUESTION_STEMS = 3;
 export const FACT_FILTERS = {
   figures: excerpt => getAssertedValues(excerpt).some(value => isFigure(value, excerpt)),
   documents: ({ sentence }) =>
+    !sentence.isQuestion &&
     cues.DOCUMENT_PATTERN.test(joinNormalWords(sentence.tokens.filter(isNoun))),
   decisions: excerpt => hasCue(excerpt, cues.DECISION_PATTERN) && !isHypothetical(excerpt),
   actionItems: excerpt =>

@@ -1,8 +1,8 @@
 import { getPolarAnswer } from '../contradictions/questions';
 import type { Excerpt } from '../excerpts/excerpt';
-import { isNoun } from '../text/contentWords';
 import type { Sentence } from '../text/sentences';
 import { extractValues } from '../values/extractValues';
+import { isEventName } from '../values/isEventName';
 import type { Value } from '../values/value';
 
 /** Several sections of one template read the same values, which are slow to parse. */
@@ -18,19 +18,7 @@ export function getAssertedValues({ sentence, turn, questionSentences }: Excerpt
 function getValues(sentence: Sentence): Value[] {
   const values =
     valuesBySentence.get(sentence) ??
-    extractValues(sentence).filter(value => !namesEvent(value, sentence));
+    extractValues(sentence).filter(value => !isEventName(value, sentence.tokens));
   valuesBySentence.set(sentence, values);
   return values;
-}
-
-/** "Now, the October outage" refers to an event and states nothing about it. */
-function namesEvent({ kind, start, end }: Value, { tokens }: Sentence): boolean {
-  const previousToken = tokens.findLast(token => token.offset < start);
-  const nextToken = tokens.find(token => token.offset >= end);
-  return (
-    kind === 'date' &&
-    previousToken?.partOfSpeech === 'DET' &&
-    nextToken !== undefined &&
-    isNoun(nextToken)
-  );
 }

@@ -20,6 +20,7 @@ const SENSE_WEIGHT_EXPONENT = 0.25;
 const CATEGORIES = { location: 15, person: 18, time: 28 };
 /** The tag count at which a word's rarity is one half. */
 const COMMON_TAG_COUNT = 300;
+const MAX_GENERIC_RARITY = 0.5;
 
 /** Returns the likely senses of `word`. The most likely has weight 1. */
 export function getLikelySenses(word: Word): (Sense & { weight: number })[] {
@@ -39,6 +40,11 @@ export function getLikelySenses(word: Word): (Sense & { weight: number })[] {
 /** Returns how rare a lemma is in general English: near 0 for `thing`, and 1 for `contactor`. */
 export function getRarity(lemma: string): number {
   return COMMON_TAG_COUNT / (COMMON_TAG_COUNT + sumBy(findSenses(lemma), sense => sense.tagCount));
+}
+
+/** True for a word with too many meanings to relate to others, such as `put` or `go`. */
+export function isGeneric({ lemma }: Word): boolean {
+  return getRarity(lemma) <= MAX_GENERIC_RARITY;
 }
 
 export function isPersonNoun(word: Word): boolean {

@@ -44,7 +44,7 @@ export function matchTerm(term: QueryTerm, index: PassageIndex): TermMatch {
     term,
     weight: term.importance * inverseFrequency * Math.sqrt(getRarity(term.lemma)),
     frequencies,
-    getStrength: stems => Math.max(0, ...stems.map(getStemStrength)),
+    getStrength: stems => stems.reduce((max, stem) => Math.max(max, getStemStrength(stem)), 0),
   };
 }
 

@@ -1,7 +1,7 @@
-import { sumBy, takeRightWhile, uniq, uniqBy } from 'es-toolkit';
+import { compact, sumBy, takeRightWhile, uniq, uniqBy } from 'es-toolkit';
 
 import type { AnalysisDocument } from '../../../adapters/analyzer/transcriptAnalyzer';
-import { findPhrasalVerbs } from '../lexicon/phrasalVerbs';
+import { readPhrasalVerb } from '../lexicon/phrasalVerbs';
 import type { Word } from '../lexicon/wordSenses';
 import { createSimilarityMeasure, type SimilarityMeasure } from '../lexicon/wordSimilarity';
 import { getContentWords } from '../text/contentWords';
@@ -56,7 +56,9 @@ export function createPassageIndex(turns: Turn[]): PassageIndex {
 }
 
 function getWords(sentences: Sentence[]): Word[] {
-  const phrasalVerbs = sentences.flatMap(sentence => findPhrasalVerbs(sentence.tokens));
+  const phrasalVerbs = sentences.flatMap(({ tokens }) =>
+    compact(tokens.map((_, index) => readPhrasalVerb(tokens, index)))
+  );
   return [...getContentWords(sentences), ...phrasalVerbs, ...sentences.flatMap(findSpelledWords)];
 }
 

@@ -58,7 +58,8 @@ function getStrengthsInContext(match: TermMatch, passages: Passage[]): number[] 
   const strengths = passages.map(({ stems, questionStems }) =>
     match.getStrength([...questionStems, ...stems])
   );
-  const minStrength = ELSEWHERE_FACTOR * Math.max(...strengths);
+  const minStrength =
+    ELSEWHERE_FACTOR * strengths.reduce((max, strength) => Math.max(max, strength), 0);
   let contextStrength = 0;
   return passages.map((passage, index) => {
     if (passage.document !== passages[index - 1]?.document) contextStrength = 0;

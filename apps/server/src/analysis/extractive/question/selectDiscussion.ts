@@ -7,7 +7,6 @@ import { getPassageProbabilities, type TopicSpan } from './topicSpans';
 const MIN_CONTENT_WORDS = 3;
 /** A long question makes a point of its own, and so is part of the discussion. */
 const MIN_QUESTION_CONTENT_WORDS = 6;
-const MIN_SHARED_WORDS = 1;
 /** How much more a span counts while no selected passage lies in it. */
 const NOVELTY_WEIGHT = 6;
 /** The span matters more than the passage's own score, which mostly breaks ties. */
@@ -51,7 +50,6 @@ function findCandidates(ranking: RankedPassage[]): RankedPassage[] {
   return ranking.filter(({ hasTerm, passage: { stems, questionStems, isQuestion } }) => {
     if (isQuestion) return hasTerm && stems.length >= MIN_QUESTION_CONTENT_WORDS;
     if (hasTerm) return stems.length + questionStems.length >= MIN_CONTENT_WORDS;
-    const sharedCount = stems.filter(stem => topicStems.has(stem)).length;
-    return stems.length >= MIN_CONTENT_WORDS && sharedCount >= MIN_SHARED_WORDS;
+    return stems.length >= MIN_CONTENT_WORDS && stems.some(stem => topicStems.has(stem));
   });
 }

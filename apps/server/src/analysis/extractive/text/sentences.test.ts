@@ -40,6 +40,11 @@ it.each([
   ['Tell me about the lease.', true],
   ['when was the lease signed', true],
   ['this is exhibit four did you sign it', true],
+  ['did maria sign the lease', true],
+  ['and was his van insured', true],
+  ['were customers told', true],
+  ['was a van in the yard', false],
+  ['have a seat please', false],
   ['when i arrived the door was open', false],
   ['What a mess it was.', false],
 ])('detects whether "%s" is a question', (text, expected) => {

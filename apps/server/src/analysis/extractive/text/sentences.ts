@@ -36,20 +36,17 @@ const MIN_PUNCTUATED_SEGMENT_RATIO = 0.15;
 export function splitSentences(document: AnalysisDocument): Sentence[] {
   return groupSegments(document.segments).flatMap(segments => {
     const groupText = segments.map(segment => segment.text).join(' ');
-    return tokenizeSentences(groupText).map(tokens => {
-      const startOffset = tokens[0]?.offset ?? 0;
-      const lastToken = tokens.at(-1);
-      const endOffset = lastToken ? lastToken.offset + lastToken.text.length : 0;
-      const text = groupText.slice(startOffset, endOffset);
+    return tokenizeSentences(groupText).map(({ start, end, tokens }) => {
+      const text = groupText.slice(start, end);
       const normalText = joinNormalWords(tokens);
       return {
         document,
         speaker: segments[0]?.speaker ?? '',
         text,
         normalText,
-        parts: findParts(segments, startOffset, endOffset),
-        tokens: tokens.map(token => ({ ...token, offset: token.offset - startOffset })),
-        isQuestion: detectQuestion(text, normalText),
+        parts: findParts(segments, start, end),
+        tokens,
+        isQuestion: detectQuestion(text, normalText, tokens),
       };
     });
   });

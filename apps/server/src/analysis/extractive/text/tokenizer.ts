@@ -1,3 +1,4 @@
+import type { TextRange } from '@quotepin/core';
 import { memoize, once } from 'es-toolkit';
 import englishModel from 'wink-eng-lite-web-model';
 import createWinkNlp, { type ItsFunction, type PartOfSpeech, type WinkMethods } from 'wink-nlp';
@@ -13,8 +14,13 @@ export interface Token {
   stem: string;
   partOfSpeech: PartOfSpeech;
   isStopWord: boolean;
-  /** The index of the token's first character in the tokenized text. */
+  /** The index of the token's first character in its sentence. */
   offset: number;
+}
+
+/** `start` and `end` are the sentence's range in the tokenized text. */
+interface TokenizedSentence extends TextRange {
+  tokens: Token[];
 }
 
 interface Tokenizer {
@@ -49,35 +55,33 @@ export function getStem(word: string): string {
   return /\d/.test(word) ? word : loadTokenizer().stemWord(word);
 }
 
-/** Returns the tokens of each sentence of `text`, without whitespace tokens. */
-export function tokenizeSentences(text: string): Token[][] {
+/** Returns the sentences of `text`, without whitespace tokens. */
+export function tokenizeSentences(text: string): TokenizedSentence[] {
   const { its, readDoc } = loadTokenizer().nlp;
   const inputText = prepareText(text);
   const document = readDoc(inputText);
-  const normals = document.tokens().out(its.normal);
-  const lemmas = document.tokens().out(its.lemma as ItsFunction<string>);
-  const partsOfSpeech = document.tokens().out(its.pos) as PartOfSpeech[];
-  const stopWordFlags = document.tokens().out(its.stopWordFlag);
+  const allTokens = document.tokens();
+  const normals = allTokens.out(its.normal);
+  const lemmas = allTokens.out(its.lemma as ItsFunction<string>);
+  const partsOfSpeech = allTokens.out(its.pos) as PartOfSpeech[];
+  const stopWordFlags = allTokens.out(its.stopWordFlag);
 
   let searchOffset = 0;
-  const tokens = document
-    .tokens()
-    .out()
-    .map((tokenText, index): Token => {
-      const offset = Math.max(inputText.indexOf(tokenText, searchOffset), searchOffset);
-      searchOffset = offset + tokenText.length;
-      // A possessive before punctuation stays one token.
-      const lemma = (lemmas[index] ?? tokenText).toLowerCase().replace(/(?<=.)'s$/, '');
-      return {
-        text: text.slice(offset, searchOffset),
-        normal: normals[index] ?? lemma,
-        lemma,
-        stem: getStem(lemma),
-        partOfSpeech: partsOfSpeech[index] ?? 'X',
-        isStopWord: stopWordFlags[index] === true,
-        offset,
-      };
-    });
+  const tokens = allTokens.out().map((tokenText, index): Token => {
+    const offset = Math.max(inputText.indexOf(tokenText, searchOffset), searchOffset);
+    searchOffset = offset + tokenText.length;
+    // A possessive before punctuation stays one token.
+    const lemma = (lemmas[index] ?? tokenText).toLowerCase().replace(/(?<=.)'s$/, '');
+    return {
+      text: text.slice(offset, searchOffset),
+      normal: normals[index] ?? lemma,
+      lemma,
+      stem: getStem(lemma),
+      partOfSpeech: partsOfSpeech[index] ?? 'X',
+      isStopWord: stopWordFlags[index] === true,
+      offset,
+    };
+  });
 
   const spans = document.sentences().out(its.span) as [number, number][];
   return spans
@@ -85,7 +89,19 @@ export function tokenizeSentences(text: string): Token[][] {
       tokens.slice(firstIndex, lastIndex + 1).flatMap(splitFirstPersonContraction)
     )
     .map(sentenceTokens => sentenceTokens.filter(token => token.text.trim() !== ''))
-    .filter(sentenceTokens => sentenceTokens.some(isWord));
+    .filter(sentenceTokens => sentenceTokens.some(isWord))
+    .map(createSentence);
+}
+
+/** Makes the offsets of `tokens` relative to the first token, in place: copying them is slow. */
+function createSentence(tokens: Token[]): TokenizedSentence {
+  const start = tokens[0]?.offset ?? 0;
+  let end = start;
+  for (const token of tokens) {
+    end = token.offset + token.text.length;
+    token.offset -= start;
+  }
+  return { start, end, tokens };
 }
 
 /** Rewrites what wink-nlp misreads. Every character keeps its offset. */
@@ -107,13 +123,13 @@ function splitFirstPersonContraction(token: Token): Token[] {
   const pronoun = { normal: 'i', lemma: 'i', stem: 'i', partOfSpeech: 'PRON' } as const;
   const auxiliary = { normal: 'am', lemma: 'be', stem: 'be', partOfSpeech: 'AUX' } as const;
   return [
-    { ...pronoun, text: text.slice(0, 1), offset, isStopWord: true },
-    { ...auxiliary, text: text.slice(1), offset: offset + 1, isStopWord: true },
+    { ...token, ...pronoun, text: text.slice(0, 1), isStopWord: true },
+    { ...token, ...auxiliary, text: text.slice(1), offset: offset + 1, isStopWord: true },
   ];
 }
 
 export function tokenizeWords(text: string): Token[] {
-  return tokenizeSentences(text).flat().filter(isWord);
+  return tokenizeSentences(text).flatMap(({ tokens }) => tokens.filter(isWord));
 }
 
 export function isWord(token: Token): boolean {
