@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { afterAll, describe, expect, test } from 'vitest';
 
 import {
@@ -7,7 +5,7 @@ import {
   isPocketSphinxInstalled,
 } from '../../apps/server/src/adapters/speech/pocketsphinx/pocketSphinxRecognizer';
 import { pocketSphinxSettingsSchema } from '../../apps/server/src/adapters/speech/pocketsphinx/settings';
-import { createFilteredFile } from '../support/mediaFixtures';
+import { createFilteredSamples } from '../support/mediaFixtures';
 
 const CONTRACT_TEXT = 'the contract was signed on the third of march';
 const POLICE_TEXT = 'the police arrived at the house after midnight';
@@ -19,13 +17,8 @@ const settings = pocketSphinxSettingsSchema.parse({
 const recognizer = createPocketSphinxRecognizer(settings);
 afterAll(recognizer.close);
 
-async function createSamples(filterGraph) {
-  const bytes = await readFile(await createFilteredFile(filterGraph, 'pcm', ['-f', 's16le']));
-  return new Int16Array(new Uint8Array(bytes).buffer);
-}
-
-const contractSamples = await createSamples('[0]anull');
-const policeSamples = await createSamples('[1]anull');
+const contractSamples = await createFilteredSamples('[0]anull');
+const policeSamples = await createFilteredSamples('[1]anull');
 
 const recognizeWords = (samples, signal = new AbortController().signal) =>
   recognizer.recognizeChunk(samples, { language: 'en', vocabulary: [], signal });
@@ -44,7 +37,7 @@ describe.skipIf(!isPocketSphinxInstalled(settings))(
 
     test('word times are relative to the first sample of each request', async () => {
       await recognizeWords(policeSamples);
-      const [firstWord] = await recognizeWords(await createSamples('[0]adelay=2s'));
+      const [firstWord] = await recognizeWords(await createFilteredSamples('[0]adelay=2s'));
       expect(firstWord.startMs / 1000).toBeCloseTo(2, 0);
     });
 
@@ -54,7 +47,7 @@ describe.skipIf(!isPocketSphinxInstalled(settings))(
     });
 
     test('the words of an aborted request never reach the next request', async () => {
-      const longSamples = await createSamples('[0]aloop=loop=10:size=40000');
+      const longSamples = await createFilteredSamples('[0]aloop=loop=10:size=40000');
       await expect(recognizeWords(longSamples, AbortSignal.timeout(20))).rejects.toThrow();
       expect(joinWords(await recognizeWords(policeSamples))).toBe(POLICE_TEXT);
     });

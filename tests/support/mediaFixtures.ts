@@ -1,7 +1,7 @@
 // Jest loads this module as CommonJS, so it uses neither import.meta nor server code.
 import { execFile } from 'node:child_process';
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, rename } from 'node:fs/promises';
+import { mkdir, readFile, rename } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
@@ -74,4 +74,9 @@ export function createFilteredFile(
     [...inputArguments, '-filter_complex', filterGraph, ...outputArguments],
     extension
   );
+}
+
+export async function createFilteredSamples(filterGraph: string): Promise<Int16Array> {
+  const bytes = await readFile(await createFilteredFile(filterGraph, 'pcm', ['-f', 's16le']));
+  return new Int16Array(new Uint8Array(bytes).buffer);
 }

@@ -1,4 +1,4 @@
-import { SAMPLES_PER_MS } from '../transcription/audio/pcmFile';
+import { SAMPLES_PER_MS } from '../adapters/speech/speechRecognizer';
 
 export const BLOCK_DURATION_MS = 100;
 

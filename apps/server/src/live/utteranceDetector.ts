@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 
+import { SAMPLES_PER_MS } from '../adapters/speech/speechRecognizer';
 import { detectSpeech } from '../transcription/audio/detectSpeech';
 import { FRAME_DURATION_MS } from '../transcription/audio/frameLevels';
-import { SAMPLES_PER_MS } from '../transcription/audio/pcmFile';
 import { type AudioBlock, BLOCK_DURATION_MS } from './audioBacklog';
 
 export const MAX_UTTERANCE_MS = 20_000;

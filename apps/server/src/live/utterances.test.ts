@@ -8,7 +8,7 @@ import {
   synthesizeNoise,
   synthesizeSpeech,
 } from '../../../../tests/support/syntheticVoices';
-import { SAMPLES_PER_MS } from '../transcription/audio/pcmFile';
+import { SAMPLES_PER_MS } from '../adapters/speech/speechRecognizer';
 import { BLOCK_DURATION_MS } from './audioBacklog';
 import { createUtteranceDetector, MAX_UTTERANCE_MS } from './utteranceDetector';
 import { createUtteranceRecognizer } from './utteranceRecognizer';

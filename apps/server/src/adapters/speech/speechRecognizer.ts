@@ -2,6 +2,7 @@ import type { Word } from '@quotepin/contracts';
 
 /** Every recognizer takes mono signed 16-bit PCM at this rate. */
 export const SAMPLE_RATE_HZ = 16_000;
+export const SAMPLES_PER_MS = SAMPLE_RATE_HZ / 1000;
 
 export interface RecognizedWord extends Word {
   /** From 0 to 1. */

@@ -1,8 +1,9 @@
 import { clamp, partition } from 'es-toolkit';
 
+import { SAMPLES_PER_MS } from '../../adapters/speech/speechRecognizer';
 import type { TimeSpan } from '../../db/tables/transcriptionRuns';
 import { measureFrameLevels } from './frameLevels';
-import { readSamples, SAMPLES_PER_MS } from './pcmFile';
+import { readSamples } from './pcmFile';
 import { getDurationMs, listBlocks } from './timeSpans';
 
 // Unrelated channels correlate by chance, with a standard error of about 1 / sqrt(frameCount). The

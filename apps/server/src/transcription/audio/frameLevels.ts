@@ -1,6 +1,6 @@
-import { SAMPLE_RATE_HZ } from '../../adapters/speech/speechRecognizer';
+import { SAMPLE_RATE_HZ, SAMPLES_PER_MS } from '../../adapters/speech/speechRecognizer';
 import type { TimeSpan } from '../../db/tables/transcriptionRuns';
-import { readSamples, SAMPLES_PER_MS } from './pcmFile';
+import { readSamples } from './pcmFile';
 import { listBlocks } from './timeSpans';
 
 export const FRAME_DURATION_MS = 20;

@@ -1,10 +1,9 @@
 import { open, stat } from 'node:fs/promises';
 
-import { SAMPLE_RATE_HZ } from '../../adapters/speech/speechRecognizer';
+import { SAMPLES_PER_MS } from '../../adapters/speech/speechRecognizer';
 import type { TimeSpan } from '../../db/tables/transcriptionRuns';
 import { getDurationMs } from './timeSpans';
 
-export const SAMPLES_PER_MS = SAMPLE_RATE_HZ / 1000;
 const BYTES_PER_MS = SAMPLES_PER_MS * Int16Array.BYTES_PER_ELEMENT;
 
 export async function readPcmDurationMs(path: string): Promise<number> {

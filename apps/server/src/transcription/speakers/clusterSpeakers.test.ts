@@ -10,7 +10,7 @@ import {
   type Voice,
   WORD_DURATION_MS,
 } from '../../../../../tests/support/syntheticVoices';
-import { SAMPLES_PER_MS } from '../audio/pcmFile';
+import { SAMPLES_PER_MS } from '../../adapters/speech/speechRecognizer';
 import { clusterSpeakers } from './clusterSpeakers';
 import { extractVoiceFeatures } from './voiceFeatures';
 

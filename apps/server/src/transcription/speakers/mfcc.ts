@@ -2,8 +2,8 @@ import { clamp, mean, range } from 'es-toolkit';
 import FFT from 'fft.js';
 
 import { SAMPLE_RATE_HZ } from '../../adapters/speech/speechRecognizer';
+import { FRAME_SAMPLE_COUNT } from '../../adapters/speech/voicing';
 
-export const FRAME_SAMPLE_COUNT = 512;
 export const COEFFICIENT_COUNT = 16;
 
 const BIN_COUNT = FRAME_SAMPLE_COUNT / 2;

@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 
+import { SAMPLES_PER_MS } from '../../adapters/speech/speechRecognizer';
+import { FRAME_SAMPLE_COUNT, isVoiced } from '../../adapters/speech/voicing';
 import type { TimeSpan } from '../../db/tables/transcriptionRuns';
-import { SAMPLES_PER_MS } from '../audio/pcmFile';
-import { COEFFICIENT_COUNT, computeMfcc, FRAME_SAMPLE_COUNT, type Mfcc } from './mfcc';
-import { isVoiced } from './voicing';
+import { COEFFICIENT_COUNT, computeMfcc, type Mfcc } from './mfcc';
 
 /** Overlapping frames would cost time and storage, and add little about the speaker. */
 const FRAME_STEP_MS = 40;

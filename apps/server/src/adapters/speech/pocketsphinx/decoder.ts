@@ -2,6 +2,7 @@ import { join } from 'node:path';
 
 import type { RecognizedWord } from '../speechRecognizer';
 import { loadBinding, type PocketSphinxBinding, type Pointer } from './binding';
+import { removeNoiseWords } from './removeNoiseWords';
 
 const FRAME_DURATION_MS = 10;
 /** PocketSphinx reports probabilities as logarithms to this base. */
@@ -98,5 +99,6 @@ export function decodeSamples(
   );
   if (endsUtterance) checkStatus('ps_end_utt', binding.ps_end_utt(pointer));
   decoder.hasOpenUtterance = !endsUtterance;
-  return readWords(decoder);
+  const words = readWords(decoder);
+  return isFullUtterance ? removeNoiseWords(words, samples) : words;
 }

@@ -1,8 +1,10 @@
 import { mean } from 'es-toolkit';
 import { PitchDetector } from 'pitchy';
 
-import { SAMPLE_RATE_HZ } from '../../adapters/speech/speechRecognizer';
-import { FRAME_SAMPLE_COUNT } from './mfcc';
+import { SAMPLE_RATE_HZ } from './speechRecognizer';
+
+/** 32 ms, which holds two periods of the lowest voice. */
+export const FRAME_SAMPLE_COUNT = 512;
 
 /** The strong harmonics of a voice are below 2 kHz, so a quarter of the sample rate is enough. */
 const DECIMATION_FACTOR = 4;
