@@ -1,7 +1,9 @@
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { basename, join } from 'node:path';
 
 import { program } from 'commander';
+import { forEachAsync } from 'es-toolkit';
 
 import {
   launchBrowser,
@@ -66,10 +68,12 @@ async function runScene(scene: Scene): Promise<void> {
 }
 
 try {
-  for (const moduleName of moduleNames) {
-    const scenes = (await import(`./scenes/${moduleName}.ts`)) as Record<string, Scene>;
-    for (const scene of Object.values(scenes)) await runScene(scene);
-  }
+  const sceneModules: Record<string, Scene>[] = await Promise.all(
+    moduleNames.map(name => import(`./scenes/${name}.ts`))
+  );
+  await forEachAsync(sceneModules.flatMap(Object.values), runScene, {
+    concurrency: availableParallelism(),
+  });
 } finally {
   await browser.close();
   await preview.stop();

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListCell } from './ListCell';
 import { gap, padding } from './tokens';
 
 /** FlashList keeps the first visible row in place by default, which hides a row added at the top. */
@@ -15,6 +16,7 @@ function CardSeparator(): ReactNode {
 export function CardList<Item>(props: FlashListProps<Item>): ReactNode {
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={CardSeparator}
       keyboardDismissMode="on-drag"

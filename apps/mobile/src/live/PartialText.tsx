@@ -13,7 +13,7 @@ export function PartialText({ live }: { live: LiveTranscription }): ReactNode {
   if (!text && !isStreaming) return null;
   return (
     <Text variant="reading" color="muted">
-      {text ? `${text}…` : t('live.listening')}
+      {text ? text.replace(/\.?$/, '…') : t('live.listening')}
     </Text>
   );
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import type { AuthState } from '../auth/authController';
+import { RetryBoundary } from '../design/RetryBoundary';
 import { SheetHost } from '../design/SheetHost';
 import { useThemeName } from '../design/theme';
 import { type Colors, themeColors } from '../design/tokens';
@@ -49,7 +50,10 @@ export function RootNavigator({ authStatus }: { authStatus: AuthState['status'] 
   return (
     <NavigationContainer theme={NAVIGATION_THEMES[useThemeName()]}>
       <SheetHost>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <RetryBoundary>{children}</RetryBoundary>}
+        >
           {authStatus === 'signedOut' && (
             <>
               <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
-import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -47,7 +47,7 @@ export function RecordingControls(): ReactNode {
         )}
       </ButtonRow>
       <Button
-        icon={Square}
+        icon={CircleStop}
         label={t('recording.stop')}
         isLoading={stopping.isPending}
         onPress={stopping.mutate}

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { StackHeader } from '../design/Header';
 import { Notice } from '../design/Notice';
+import { RetryBoundary } from '../design/RetryBoundary';
 import { gap, padding } from '../design/tokens';
 import { LiveLineList } from '../live/LiveLineList';
 import { LiveToggle } from '../live/LiveToggle';
@@ -56,7 +57,12 @@ export function RecordingView(): ReactNode {
         <TimerPanel isCompact={isLive} />
         <LiveToggle live={live} />
       </ScrollView>
-      {isLive && <LiveLineList live={live} />}
+      {/* Unmounting this screen stops the recording, so live text has its own boundary. */}
+      {isLive && (
+        <RetryBoundary>
+          <LiveLineList live={live} />
+        </RetryBoundary>
+      )}
       <RecordingControls />
       <LeaveRecordingGuard />
     </>

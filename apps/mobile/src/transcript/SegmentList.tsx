@@ -18,6 +18,7 @@ import { useStore } from 'zustand';
 
 import { useBookmarks } from '../bookmarks/useBookmarks';
 import { Chip } from '../design/Chip';
+import { ListCell } from '../design/ListCell';
 import { gap, MIN_TOUCH_TARGET } from '../design/tokens';
 import { useSession } from '../session/useSession';
 import { SegmentRow, type SegmentRowProps } from './SegmentRow';
@@ -105,6 +106,7 @@ export function SegmentList({
             onPress={onEdit ?? playSegment}
           />
         )}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header}
         contentContainerStyle={styles.content}
         keyboardDismissMode="on-drag"

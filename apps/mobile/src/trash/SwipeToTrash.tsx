@@ -18,14 +18,11 @@ interface SwipeToTrashProps {
 export function SwipeToTrash({ fileId, children }: SwipeToTrashProps): ReactNode {
   const trashFile = useTrashFile();
   const [translateX] = useState(() => new Animated.Value(0));
-  const [isSwiping, setIsSwiping] = useState(false);
   const panGesture = usePanGesture({
     activeOffsetX: -ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onActivate: () => setIsSwiping(true),
     onUpdate: event => translateX.setValue(Math.min(0, event.translationX)),
     onDeactivate(event) {
-      setIsSwiping(false);
       if (!event.canceled && event.translationX < -DELETE_DISTANCE) trashFile(fileId);
       Animated.spring(translateX, { toValue: 0, bounciness: 0, useNativeDriver: true }).start();
     },
@@ -47,11 +44,7 @@ export function SwipeToTrash({ fileId, children }: SwipeToTrashProps): ReactNode
         >
           <Icon glyph={Trash} color="danger" size="large" />
         </Animated.View>
-        <Animated.View
-          style={{ pointerEvents: isSwiping ? 'none' : 'auto', transform: [{ translateX }] }}
-        >
-          {children}
-        </Animated.View>
+        <Animated.View style={{ transform: [{ translateX }] }}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
