@@ -40,6 +40,7 @@ export function CitationChip({ source }: { source: Source }): ReactNode {
           variant="meta"
           color={target.highlight ? 'secondary' : 'warning'}
           numberOfLines={1}
+          ellipsizeMode="middle"
           style={styles.label}
         >
           {label}

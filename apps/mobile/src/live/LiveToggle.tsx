@@ -7,7 +7,7 @@ import { Notice } from '../design/Notice';
 import { Text } from '../design/Text';
 import { Touchable } from '../design/Touchable';
 import { useColors } from '../design/theme';
-import { gap } from '../design/tokens';
+import { gap, themeColors } from '../design/tokens';
 import type { LiveTranscription } from './liveTranscription';
 
 /** The Live switch, and the reason when live text has stopped. The whole row is the control. */
@@ -35,7 +35,7 @@ export function LiveToggle({ live }: { live: LiveTranscription }): ReactNode {
         <View aria-hidden style={styles.indicator}>
           <Switch
             value={isOn}
-            thumbColor={colors.text}
+            thumbColor={themeColors.light.panel}
             trackColor={{ false: colors.muted, true: colors.accent }}
           />
         </View>
