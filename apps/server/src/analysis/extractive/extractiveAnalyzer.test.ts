@@ -32,6 +32,15 @@ it('returns every section of a template in order, even when it is empty', async 
   );
 });
 
+it('heads a loose match for a question as the closest passages', async () => {
+  const [section] = await analyzer.analyzeDocuments(
+    { mode: 'question', prompt: 'Which clinic supplied the medication?' },
+    [createAnalysisDocument([['Ann', 'The hospital gave me the pills.']])],
+    new AbortController().signal
+  );
+  expect(section.heading).toBe('Closest passages');
+});
+
 it('rejects when the signal is aborted', async () => {
   await expect(runTemplate(createAnalysisDocument([]), AbortSignal.abort())).rejects.toThrow(
     'aborted'

@@ -11,12 +11,14 @@ import { addCorrections } from './addCorrections';
 import { findContradictions } from './contradictions/findContradictions';
 import { createExcerpts } from './excerpts/excerpt';
 import { collectFacts } from './facts/collectFacts';
-import { answerQuestion } from './question/answerQuestion';
-import { createPassageIndex } from './question/passageIndex';
+import { answerQuestion, findClosestPassages } from './question/answerQuestion';
+import { createPassageIndex, type PassageIndex } from './question/passageIndex';
 import { findKeyQuotes } from './summary/findKeyQuotes';
 import { summarizeDocuments } from './summary/summarizeDocuments';
 import { unloadTokenizer } from './text/tokenizer';
 import { splitTurns } from './text/turns';
+
+const CLOSEST_PASSAGES_HEADING = 'Closest passages';
 
 /** Creates the analyzer that needs no language model: every claim is a speaker's own sentence. */
 export function createExtractiveAnalyzer(): TranscriptAnalyzer {
@@ -42,7 +44,7 @@ function runTask(task: AnalysisTask, documents: AnalysisDocument[]): ClaimSectio
 
   switch (task.mode) {
     case 'question':
-      return [{ heading: null, claims: answerQuestion(task.prompt, getPassageIndex()) }];
+      return [createAnswerSection(task.prompt, getPassageIndex())];
     case 'summary':
       return summarizeDocuments(getExcerpts()).map(({ heading, claims }) => ({
         heading,
@@ -61,4 +63,11 @@ function runTask(task: AnalysisTask, documents: AnalysisDocument[]): ClaimSectio
             : addCorrections(collectFacts(section.factKind, getExcerpts()), getTurns()),
       }));
   }
+}
+
+function createAnswerSection(prompt: string, index: PassageIndex): ClaimSection {
+  const answers = answerQuestion(prompt, index);
+  if (answers.length > 0) return { heading: null, claims: answers };
+  const claims = findClosestPassages(prompt, index);
+  return { heading: claims.length > 0 ? CLOSEST_PASSAGES_HEADING : null, claims };
 }

@@ -8,6 +8,7 @@ import { type Description, haveContrast } from './haveContrast';
 import { getExpectedKind } from './questions';
 import { areAboutDifferentSpeakers, type ValueStatement } from './statement';
 import type { TermMatcher } from './termMatcher';
+import { measureEventSimilarity } from './wordRelations';
 
 /** Two accounts of one quantity differ by at most this factor. */
 const MAX_MAGNITUDE_RATIO = 20;
@@ -29,7 +30,7 @@ export function canBeSameEvent(
     !areAboutDifferentDays(first, second) &&
     !areAboutDifferentPeriods(first, second) &&
     haveSimilarMagnitudes(first, second) &&
-    countSameThing(first, second, matcher) &&
+    countSameThing(first, second) &&
     !haveContrast(describeEvent(first), describeEvent(second), matcher)
   );
 }
@@ -63,11 +64,7 @@ function haveSimilarMagnitudes(
 }
 
 /** `Five firms bid` and `two bids` count the same thing, but `five firms` and `two vans` do not. */
-function countSameThing(
-  first: ValueStatement,
-  second: ValueStatement,
-  matcher: TermMatcher
-): boolean {
+function countSameThing(first: ValueStatement, second: ValueStatement): boolean {
   const [firstNoun, secondNoun] = [getCountedNoun(first), getCountedNoun(second)];
   if (!firstNoun || !secondNoun) {
     const isMixed = first.value.kind !== second.value.kind;
@@ -76,17 +73,17 @@ function countSameThing(
     );
   }
   return (
-    matcher.getSimilarity(firstNoun, secondNoun) > 0 ||
-    namesNoun(first, secondNoun, matcher) ||
-    namesNoun(second, firstNoun, matcher)
+    measureEventSimilarity(firstNoun, secondNoun) > 0 ||
+    namesNoun(first, secondNoun) ||
+    namesNoun(second, firstNoun)
   );
 }
 
-function namesNoun(statement: ValueStatement, noun: Word, matcher: TermMatcher): boolean {
+function namesNoun(statement: ValueStatement, noun: Word): boolean {
   const ownWords = [...statement.terms.values()]
     .filter(term => term.weight === 1)
     .map(term => term.word);
-  return ownWords.some(word => matcher.getSimilarity(word, noun) >= MIN_NOUN_SIMILARITY);
+  return ownWords.some(word => measureEventSimilarity(word, noun) >= MIN_NOUN_SIMILARITY);
 }
 
 function getCountedNoun({ value }: ValueStatement): Word | undefined {

@@ -7,6 +7,7 @@ import type { Proposition } from './propositions';
 import { areAboutDifferentSpeakers, type PolarStatement } from './statement';
 import type { TermMatcher } from './termMatcher';
 import { collectTerms } from './terms';
+import { measureEventSimilarity } from './wordRelations';
 
 /** The share of the denied information that the other statement must affirm. */
 const MIN_COVERAGE = 0.45;
@@ -23,7 +24,7 @@ export function getDenialEvidence(
   const deniedWords = getDeniedWords(denial, affirmation);
   const deniedTerms = collectTerms([[deniedWords, 1]]);
   const isAffirmed =
-    affirmsPredicate(denial.proposition, affirmation.proposition, matcher) &&
+    affirmsPredicate(denial.proposition, affirmation.proposition) &&
     matcher.getSharedInformation(deniedTerms, affirmation.terms) >=
       MIN_COVERAGE * matcher.getTotalInformation(deniedTerms) &&
     hasSameParticipants(deniedWords, denial, affirmation, matcher) &&
@@ -40,15 +41,11 @@ function getDeniedWords({ proposition }: PolarStatement, affirmation: PolarState
   );
 }
 
-function affirmsPredicate(
-  { predicate, sentence }: Proposition,
-  { words }: Proposition,
-  matcher: TermMatcher
-): boolean {
+function affirmsPredicate({ predicate, sentence }: Proposition, { words }: Proposition): boolean {
   if (SPEECH_VERBS.has(predicate.lemma)) return words.some(word => SPEECH_VERBS.has(word.lemma));
   // "Did you use the phone?" asks about the phone, whichever verb the other speaker chooses.
   if (sentence.isQuestion && isGeneric(predicate)) return true;
-  return words.some(word => matcher.getSimilarity(predicate, word) > 0);
+  return words.some(word => measureEventSimilarity(predicate, word) > 0);
 }
 
 function hasSameParticipants(

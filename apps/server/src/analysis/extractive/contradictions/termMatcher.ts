@@ -1,16 +1,14 @@
-import { memoize, orderBy, sumBy } from 'es-toolkit';
+import { orderBy, sumBy } from 'es-toolkit';
 
-import { getRarity, isGeneric, type Word } from '../lexicon/wordSenses';
+import { getRarity, type Word } from '../lexicon/wordSenses';
 import type { Sentence } from '../text/sentences';
 import type { Term, Terms } from './terms';
-import { createEventWordMeasure } from './wordRelations';
+import { measureEventSimilarity } from './wordRelations';
 
 export interface TermMatcher {
   sentenceCount: number;
   /** How unlikely two statements are to share `word` by chance, in nats. */
   getInformation(word: Word): number;
-  /** From 0 to 1, where 1 is the same stem. */
-  getSimilarity(first: Word, second: Word): number;
   hasMatch(word: Word, terms: Terms): boolean;
   /** The information of `source` that `target` repeats, in the same words or in related ones. */
   getSharedInformation(source: Terms, target: Terms): number;
@@ -23,7 +21,6 @@ const PRIOR_SENTENCE_COUNT = 100;
 const MIN_MAIN_TERM_WEIGHT = 0.5;
 const MAX_MAIN_TERM_COUNT = 8;
 const MIN_MATCH_STRENGTH = 0.55;
-const MAX_GENERIC_SIMILARITY = 0.6;
 
 export function createTermMatcher(sentences: Sentence[]): TermMatcher {
   const sentenceCounts = new Map<string, number>();
@@ -31,22 +28,15 @@ export function createTermMatcher(sentences: Sentence[]): TermMatcher {
     for (const stem of new Set(tokens.map(token => token.stem)))
       sentenceCounts.set(stem, (sentenceCounts.get(stem) ?? 0) + 1);
   }
-  const getCachedRarity = memoize(getRarity);
-  const measureSimilarity = createEventWordMeasure();
 
   function getInformation({ stem, lemma }: Word): number {
     const frequency = (sentenceCounts.get(stem) ?? 1) / (sentences.length + PRIOR_SENTENCE_COUNT);
-    return -Math.log(frequency) * getCachedRarity(lemma);
-  }
-
-  function getSimilarity(first: Word, second: Word): number {
-    const isLimited = first.stem !== second.stem && (isGeneric(first) || isGeneric(second));
-    return Math.min(measureSimilarity(first, second), isLimited ? MAX_GENERIC_SIMILARITY : 1);
+    return -Math.log(frequency) * getRarity(lemma);
   }
 
   function hasMatch(word: Word, terms: Terms): boolean {
     return [terms.get(word.stem), ...getMainTerms(terms)].some(
-      term => term && term.weight * getSimilarity(word, term.word) >= MIN_MATCH_STRENGTH
+      term => term && term.weight * measureEventSimilarity(word, term.word) >= MIN_MATCH_STRENGTH
     );
   }
 
@@ -59,7 +49,7 @@ export function createTermMatcher(sentences: Sentence[]): TermMatcher {
       const relatedMatches = (sourceMainTerms.includes(term) ? targetMainTerms : []).map(
         other =>
           other.weight *
-          getSimilarity(word, other.word) ** 2 *
+          measureEventSimilarity(word, other.word) ** 2 *
           Math.min(getInformation(word), getInformation(other.word))
       );
       return weight * Math.max(exactMatch, ...relatedMatches);
@@ -73,7 +63,6 @@ export function createTermMatcher(sentences: Sentence[]): TermMatcher {
   return {
     sentenceCount: sentences.length,
     getInformation,
-    getSimilarity,
     hasMatch,
     getSharedInformation,
     getTotalInformation,

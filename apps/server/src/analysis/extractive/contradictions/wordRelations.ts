@@ -1,30 +1,25 @@
-import { memoize } from 'es-toolkit';
-
 import { readSynset } from '../lexicon/wordNet';
-import { getLikelySenses, isPersonNoun, type Word } from '../lexicon/wordSenses';
-import { createSimilarityMeasure, type SimilarityMeasure } from '../lexicon/wordSimilarity';
+import { getLikelySenses, isGeneric, isPersonNoun, type Word } from '../lexicon/wordSenses';
+import { measureSimilarity } from '../lexicon/wordSimilarity';
 
 const MIN_SIMILARITY = 0.4;
 const PEOPLE_SIMILARITY = 0.8;
+const MAX_GENERIC_SIMILARITY = 0.6;
 const ANTONYM_POINTER = '!';
 
-/** Creates a symmetric measure, which is 0 for related words that name different events. */
-export function createEventWordMeasure(): SimilarityMeasure {
-  const measureSimilarity = createSimilarityMeasure();
-  // `measureSimilarity` caches by object identity, so equal words must be one object.
-  const internWord = memoize((word: Word) => word, {
-    getCacheKey: word => `${word.lemma}:${word.partOfSpeech}`,
-  });
-
-  return (firstWord, secondWord) => {
-    if (firstWord.stem === secondWord.stem) return 1;
-    // WordNet relates "first" to "second".
-    if (firstWord.partOfSpeech === 'NUM' && secondWord.partOfSpeech === 'NUM') return 0;
-    const [first, second] = [internWord(firstWord), internWord(secondWord)];
-    if (isKindOfPeople(first, second) || isKindOfPeople(second, first)) return PEOPLE_SIMILARITY;
-    const similarity = Math.max(measureSimilarity(first, second), measureSimilarity(second, first));
-    return similarity < MIN_SIMILARITY || areAntonyms(first, second) ? 0 : similarity;
-  };
+/** Is symmetric, and 0 for related words that name different events. */
+export function measureEventSimilarity(first: Word, second: Word): number {
+  if (first.stem === second.stem) return 1;
+  // WordNet relates "first" to "second".
+  if (first.partOfSpeech === 'NUM' && second.partOfSpeech === 'NUM') return 0;
+  const similarity =
+    isKindOfPeople(first, second) || isKindOfPeople(second, first)
+      ? PEOPLE_SIMILARITY
+      : Math.max(measureSimilarity(first, second), measureSimilarity(second, first));
+  if (similarity < MIN_SIMILARITY || areAntonyms(first, second)) return 0;
+  return isGeneric(first) || isGeneric(second)
+    ? Math.min(similarity, MAX_GENERIC_SIMILARITY)
+    : similarity;
 }
 
 /** WordNet lists `people` as a group, not as the plural of `person`. */

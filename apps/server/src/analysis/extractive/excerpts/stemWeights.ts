@@ -1,5 +1,3 @@
-import { memoize } from 'es-toolkit';
-
 import { getRarity } from '../lexicon/wordSenses';
 import { getContentWords, isNoun } from '../text/contentWords';
 import type { Token } from '../text/tokenizer';
@@ -13,11 +11,10 @@ const RARITY_EXPONENT = 3;
 
 /** Weighs each stem by how much `excerpts` use it, and by how rare it is in general English. */
 export function getStemWeights(excerpts: Excerpt[]): StemWeights {
-  const getCachedRarity = memoize(getRarity);
   const totals: StemWeights = new Map();
   for (const token of getContentWords(excerpts.map(excerpt => excerpt.sentence))) {
     const weight =
-      getCachedRarity(token.lemma) ** RARITY_EXPONENT *
+      getRarity(token.lemma) ** RARITY_EXPONENT *
       (isNoun(token) || isNumber(token) ? 1 : NON_NOUN_FACTOR);
     totals.set(token.stem, (totals.get(token.stem) ?? 0) + weight);
   }

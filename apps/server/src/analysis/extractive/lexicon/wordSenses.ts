@@ -1,6 +1,7 @@
 import { maxBy, sumBy } from 'es-toolkit';
 
 import type { Token } from '../text/tokenizer';
+import { memoizeBounded } from './memoizeBounded';
 import { findSenses, type Sense, type WordClass } from './wordNet';
 
 export type Word = Pick<Token, 'lemma' | 'stem' | 'partOfSpeech'>;
@@ -22,6 +23,10 @@ const CATEGORIES = { location: 15, person: 18, time: 28 };
 const COMMON_TAG_COUNT = 300;
 const MAX_GENERIC_RARITY = 0.5;
 
+export function getWordKey({ lemma, partOfSpeech }: Word): string {
+  return `${lemma} ${partOfSpeech}`;
+}
+
 /** Returns the likely senses of `word`. The most likely has weight 1. */
 export function getLikelySenses(word: Word): (Sense & { weight: number })[] {
   const senses = findSenses(word.lemma);
@@ -38,9 +43,10 @@ export function getLikelySenses(word: Word): (Sense & { weight: number })[] {
 }
 
 /** Returns how rare a lemma is in general English: near 0 for `thing`, and 1 for `contactor`. */
-export function getRarity(lemma: string): number {
-  return COMMON_TAG_COUNT / (COMMON_TAG_COUNT + sumBy(findSenses(lemma), sense => sense.tagCount));
-}
+export const getRarity = memoizeBounded(
+  (lemma: string): number =>
+    COMMON_TAG_COUNT / (COMMON_TAG_COUNT + sumBy(findSenses(lemma), sense => sense.tagCount))
+);
 
 /** True for a word with too many meanings to relate to others, such as `put` or `go`. */
 export function isGeneric({ lemma }: Word): boolean {

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { getStem } from '../text/tokenizer';
 import { findSenses } from './wordNet';
-import { createSimilarityMeasure } from './wordSimilarity';
+import { measureSimilarity } from './wordSimilarity';
 
 function measureNouns(...lemmas) {
   const [queryWord, spokenWord] = lemmas.map(lemma => ({
@@ -10,7 +10,7 @@ function measureNouns(...lemmas) {
     stem: getStem(lemma),
     partOfSpeech: 'NOUN',
   }));
-  return createSimilarityMeasure()(queryWord, spokenWord);
+  return measureSimilarity(queryWord, spokenWord);
 }
 
 it('scores a synonym as 1', () => {

@@ -1,13 +1,11 @@
-import { memoize } from 'es-toolkit';
-
 import { getStem } from '../text/tokenizer';
+import { memoizeBounded } from './memoizeBounded';
 import { readSynset, type Synset } from './wordNet';
-import { getLikelySenses, getRarity, type Word } from './wordSenses';
+import { getLikelySenses, getRarity, getWordKey, type Word } from './wordSenses';
 
 type Weights = Map<string, number>;
 
 interface WordProfile {
-  rarity: number;
   /** The word's own synsets, by synset id. */
   senses: Weights;
   /** `senses` and the synsets with nearly the same meaning: `heart` for `cardiac`. */
@@ -27,25 +25,20 @@ const VERB_HYPERNYM_FACTOR = 0.7;
 const MAX_HYPERNYM_DEPTH = 5;
 const DEFINITION_FACTOR = 0.7;
 
-/** Returns from 0 to 1 how well `spokenWord` stands for `queryWord`. */
-export type SimilarityMeasure = (queryWord: Word, spokenWord: Word) => number;
+const getProfile = memoizeBounded(createProfile, getWordKey);
 
-/** The measure caches what it reads from WordNet, so create one for each analysis. */
-export function createSimilarityMeasure(): SimilarityMeasure {
-  const getSynset = memoize(readSynset);
-  const getProfile = memoize((word: Word) => createProfile(word, getSynset));
-  return (queryWord, spokenWord) => {
-    const [query, spoken] = [getProfile(queryWord), getProfile(spokenWord)];
-    return Math.max(
-      getBestOverlap(query.senses, spoken.nearSynonyms),
-      getBestOverlap(spoken.senses, query.nearSynonyms),
-      getBestOverlap(query.senses, spoken.hypernyms),
-      getDefinitionWeight(spoken, queryWord) * DEFINITION_FACTOR * query.rarity
-    );
-  };
+/** Returns from 0 to 1 how well `spokenWord` stands for `queryWord`: `van` for `vehicle`. */
+export function measureSimilarity(queryWord: Word, spokenWord: Word): number {
+  const [query, spoken] = [getProfile(queryWord), getProfile(spokenWord)];
+  return Math.max(
+    getBestOverlap(query.senses, spoken.nearSynonyms),
+    getBestOverlap(spoken.senses, query.nearSynonyms),
+    getBestOverlap(query.senses, spoken.hypernyms),
+    getDefinitionWeight(spoken, queryWord) * DEFINITION_FACTOR * getRarity(queryWord.lemma)
+  );
 }
 
-function createProfile(word: Word, getSynset: (synsetId: string) => Synset): WordProfile {
+function createProfile(word: Word): WordProfile {
   const senses = new Map(getLikelySenses(word).map(sense => [sense.synsetId, sense.weight]));
   const nearSynonyms = new Map(senses);
   const hypernyms: Weights = new Map();
@@ -54,22 +47,22 @@ function createProfile(word: Word, getSynset: (synsetId: string) => Synset): Wor
   function addHypernyms(synsetId: string, weight: number, depth: number): void {
     raiseWeight(hypernyms, synsetId, weight);
     if (depth === MAX_HYPERNYM_DEPTH) return;
-    for (const id of findTargets(getSynset(synsetId), HYPERNYM_POINTERS)) {
+    for (const id of findTargets(readSynset(synsetId), HYPERNYM_POINTERS)) {
       addHypernyms(id, weight * hypernymFactor, depth + 1);
     }
   }
 
   for (const [synsetId, weight] of senses) {
     addHypernyms(synsetId, weight, 0);
-    for (const id of findTargets(getSynset(synsetId), NEAR_SYNONYM_POINTERS)) {
+    for (const id of findTargets(readSynset(synsetId), NEAR_SYNONYM_POINTERS)) {
       raiseWeight(nearSynonyms, id, weight * NEAR_SYNONYM_FACTOR);
     }
   }
   const definitions = [...senses].map(([id, weight]) => ({
-    text: getSynset(id).definition,
+    text: readSynset(id).definition,
     weight,
   }));
-  return { rarity: getRarity(word.lemma), senses, nearSynonyms, hypernyms, definitions };
+  return { senses, nearSynonyms, hypernyms, definitions };
 }
 
 /** Returns the weight of the likeliest sense in `profile` whose definition uses `word`. */

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
 import { splitTurns } from '../text/turns';
-import { answerQuestion } from './answerQuestion';
+import { answerQuestion, findClosestPassages } from './answerQuestion';
 import { createPassageIndex } from './passageIndex';
 
 const INTERVIEW = [
@@ -97,6 +97,40 @@ it("answers a question without a subject with the named speaker's main points", 
     ['Bob', 'The plumber replaced the valve.'],
   ];
   expect(findQuotes('What did Bob say?', transcript)).toEqual(['The plumber replaced the valve.']);
+});
+
+it('cites the reply, and not the remark that introduces its question', () => {
+  const transcript = [
+    ['Counsel', 'Now, the warehouse lease. Was it renewed?'],
+    ['Ann', 'Twice.'],
+  ];
+  expect(findQuotes('Was there a warehouse lease?', transcript)).toEqual(['Twice.']);
+});
+
+describe('findClosestPassages', () => {
+  function findClosestQuotes(prompt) {
+    const document = createAnalysisDocument([
+      ...INTERVIEW,
+      ['Counsel', 'Who gave you the pills?'],
+      ['Ann Lee', 'The nurse at the hospital.'],
+    ]);
+    const claims = findClosestPassages(prompt, createPassageIndex(splitTurns(document)));
+    return claims.map(claim => claim.references[0].quote);
+  }
+
+  it('ranks a passage with loosely related words first', () => {
+    expect(findClosestQuotes('Which clinic supplied the medication?')[0]).toBe(
+      'The nurse at the hospital.'
+    );
+  });
+
+  it('finds none for an unstated detail of a spoken subject', () => {
+    expect(findClosestQuotes('Was the contract translated?')).toEqual([]);
+  });
+
+  it('finds none for an unrelated subject', () => {
+    expect(findClosestQuotes('Did the volcano erupt?')).toEqual([]);
+  });
 });
 
 describe('in a long meeting', () => {

@@ -8,10 +8,10 @@ import { getContentStems } from '../text/contentWords';
 import { createClaim } from '../text/createClaim';
 import { isSelfContained, shortenQuestion } from '../text/selfContained';
 import type { Sentence } from '../text/sentences';
-import { matchTerm, type TermMatch } from './matchTerm';
+import { LOOSE_MATCHING, matchTerm, STRICT_MATCHING, type TermMatch } from './matchTerm';
 import { parseQuery, type Query } from './parseQuery';
 import type { Passage, PassageIndex } from './passageIndex';
-import { MAX_CITED_SEGMENTS, selectPassages } from './selectPassages';
+import { MAX_CITED_SEGMENTS, selectClosestPassages, selectPassages } from './selectPassages';
 
 const MAX_ANSWER_SENTENCES = 3;
 
@@ -22,9 +22,20 @@ export function answerQuestion(prompt: string, index: PassageIndex): Claim[] {
   return limitCitedSegments(addCorrections(claims, index.turns));
 }
 
+/** Returns the passages that may answer `prompt` in other words. Only a short scope has any. */
+export function findClosestPassages(prompt: string, index: PassageIndex): Claim[] {
+  if (!index.isShort) return [];
+  const query = parseQuery(prompt, index.speakers);
+  const matches = query.terms.map(term => matchTerm(term, index, LOOSE_MATCHING));
+  const claims = selectClosestPassages(query, matches, index).map(passage =>
+    createAnswer(passage, query, matches)
+  );
+  return limitCitedSegments(addCorrections(claims, index.turns));
+}
+
 function findAnswers(query: Query, index: PassageIndex): Claim[] {
-  const matches = query.terms.map(term => matchTerm(term, index));
-  return selectPassages(query, matches, index.passages).map(passage =>
+  const matches = query.terms.map(term => matchTerm(term, index, STRICT_MATCHING));
+  return selectPassages(query, matches, index).map(passage =>
     createAnswer(passage, query, matches)
   );
 }

@@ -1,12 +1,16 @@
 import { sum, sumBy } from 'es-toolkit';
 
-import { getRarity } from '../lexicon/wordSenses';
+import { measureRelatedness } from '../lexicon/wordRelatedness';
+import { getRarity, type Word } from '../lexicon/wordSenses';
+import { measureSimilarity } from '../lexicon/wordSimilarity';
 import type { QueryTerm } from './parseQuery';
 import type { PassageIndex } from './passageIndex';
 
 /** How one word of the question occurs in the transcripts. */
 export interface TermMatch {
   term: QueryTerm;
+  /** True when the transcripts hold the term itself, not only related words. */
+  isSpoken: boolean;
   /** High for a word that is rare both in the transcripts and in general English. */
   weight: number;
   /** For each passage, 1 when it holds the term, and a fraction when it holds a related word. */
@@ -15,20 +19,47 @@ export interface TermMatch {
   getStrength(stems: string[]): number;
 }
 
-const MIN_SIMILARITY = 0.4;
+/** How a term matches other words than itself. */
+interface Matching {
+  measure(term: Word, spokenWord: Word): number;
+  minSimilarity: number;
+  getStrength(similarity: number): number;
+}
+
 const MAX_RELATED_STRENGTH = 0.9;
 const STRENGTH_EXPONENT = 0.3;
 /** Keeps many weakly related words from outweighing one close synonym. */
 const FREQUENCY_EXPONENT = 3;
 
-export function matchTerm(term: QueryTerm, index: PassageIndex): TermMatch {
-  const similarities = findSimilarStems(term, index);
+export const STRICT_MATCHING: Matching = {
+  measure: measureSimilarity,
+  minSimilarity: 0.4,
+  getStrength: similarity => MAX_RELATED_STRENGTH * similarity ** STRENGTH_EXPONENT,
+};
+/** For a short scope only: a large vocabulary has a loosely related word for any term. */
+export const LOOSE_MATCHING: Matching = {
+  measure: measureRelatedness,
+  minSimilarity: 0.15,
+  getStrength: similarity => Math.min(similarity, MAX_RELATED_STRENGTH),
+};
+
+export function matchTerm(
+  term: QueryTerm,
+  index: PassageIndex,
+  { measure, minSimilarity, getStrength }: Matching
+): TermMatch {
+  const similarities = new Map<string, number>();
+  for (const word of index.vocabulary) {
+    const similarity = measure(term, word);
+    if (similarity >= (similarities.get(word.stem) ?? minSimilarity))
+      similarities.set(word.stem, similarity);
+  }
   const isSpoken = index.vocabulary.some(word => word.stem === term.stem);
 
   function getStemStrength(stem: string): number {
     if (stem === term.stem) return 1;
     const similarity = similarities.get(stem);
-    return similarity ? MAX_RELATED_STRENGTH * similarity ** STRENGTH_EXPONENT : 0;
+    return similarity ? getStrength(similarity) : 0;
   }
 
   function getStemFrequency(stem: string): number {
@@ -42,19 +73,9 @@ export function matchTerm(term: QueryTerm, index: PassageIndex): TermMatch {
   const inverseFrequency = Math.log(1 + index.passages.length / Math.max(sum(frequencies), 1));
   return {
     term,
+    isSpoken,
     weight: term.importance * inverseFrequency * Math.sqrt(getRarity(term.lemma)),
     frequencies,
     getStrength: stems => stems.reduce((max, stem) => Math.max(max, getStemStrength(stem)), 0),
   };
-}
-
-function findSimilarStems(term: QueryTerm, index: PassageIndex): Map<string, number> {
-  const similarities = new Map<string, number>();
-  for (const word of index.vocabulary) {
-    const similarity = index.measureSimilarity(term, word);
-    if (similarity >= (similarities.get(word.stem) ?? MIN_SIMILARITY)) {
-      similarities.set(word.stem, similarity);
-    }
-  }
-  return similarities;
 }

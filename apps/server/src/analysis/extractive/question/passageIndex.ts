@@ -2,9 +2,8 @@ import { compact, sumBy, takeRightWhile, uniq, uniqBy } from 'es-toolkit';
 
 import type { AnalysisDocument } from '../../../adapters/analyzer/transcriptAnalyzer';
 import { readPhrasalVerb } from '../lexicon/phrasalVerbs';
-import type { Word } from '../lexicon/wordSenses';
-import { createSimilarityMeasure, type SimilarityMeasure } from '../lexicon/wordSimilarity';
-import { getContentWords } from '../text/contentWords';
+import { getWordKey, type Word } from '../lexicon/wordSenses';
+import { isContentWord } from '../text/contentWords';
 import type { Sentence } from '../text/sentences';
 import { getStem } from '../text/tokenizer';
 import type { Turn } from '../text/turns';
@@ -28,38 +27,45 @@ export interface PassageIndex {
   passages: Passage[];
   speakers: string[];
   vocabulary: Word[];
-  measureSimilarity: SimilarityMeasure;
+  /** True when all documents together are shorter than one long document. */
+  isShort: boolean;
 }
+
+/** About ten minutes. In a shorter recording, a topic lasts a turn or two. */
+export const MIN_LONG_DOCUMENT_TOKENS = 1800;
 
 const MAX_PASSAGE_TOKENS = 90;
 /** An initialism transcribed letter by letter: `F.B.I.`, `f. b. i.` or `F_B_I_`. */
 const SPELLED_WORD_PATTERN = /\b(?:[a-z][._] ?){2,}/gi;
 
 export function createPassageIndex(turns: Turn[]): PassageIndex {
+  const wordsBySentence = new Map(
+    turns.flatMap(turn => turn.sentences).map(sentence => [sentence, findWords(sentence)])
+  );
+  const getStems = (sentences: Sentence[]): string[] =>
+    sentences.flatMap(sentence => wordsBySentence.get(sentence) ?? []).map(word => word.stem);
   const passages = turns.flatMap(splitTurn).map(turn => ({
     ...turn,
     document: turn.sentences[0]?.document,
     segmentId: turn.sentences[0]?.parts[0]?.segment.id,
     tokenCount: sumBy(turn.sentences, sentence => sentence.tokens.length),
-    stems: getWords(turn.sentences).map(word => word.stem),
-    questionStems: getWords(turn.questionSentences).map(word => word.stem),
+    stems: getStems(turn.sentences),
+    questionStems: getStems(turn.questionSentences),
     isQuestion: turn.sentences.every(sentence => sentence.isQuestion),
   }));
-  const words = getWords(turns.flatMap(turn => turn.sentences));
   return {
     turns,
     passages,
     speakers: uniq(turns.map(turn => turn.speaker)),
-    vocabulary: uniqBy(words, word => `${word.lemma} ${word.partOfSpeech}`),
-    measureSimilarity: createSimilarityMeasure(),
+    vocabulary: uniqBy([...wordsBySentence.values()].flat(), getWordKey),
+    isShort: sumBy(passages, passage => passage.tokenCount) < MIN_LONG_DOCUMENT_TOKENS,
   };
 }
 
-function getWords(sentences: Sentence[]): Word[] {
-  const phrasalVerbs = sentences.flatMap(({ tokens }) =>
-    compact(tokens.map((_, index) => readPhrasalVerb(tokens, index)))
-  );
-  return [...getContentWords(sentences), ...phrasalVerbs, ...sentences.flatMap(findSpelledWords)];
+function findWords(sentence: Sentence): Word[] {
+  const { tokens } = sentence;
+  const phrasalVerbs = compact(tokens.map((_, index) => readPhrasalVerb(tokens, index)));
+  return [...tokens.filter(isContentWord), ...phrasalVerbs, ...findSpelledWords(sentence)];
 }
 
 function findSpelledWords({ text }: Sentence): Word[] {

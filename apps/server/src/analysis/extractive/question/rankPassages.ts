@@ -22,6 +22,8 @@ const CONTEXT_DECAY_TOKENS = 150;
 const ELSEWHERE_FACTOR = 0.25;
 const OTHER_SPEAKER_FACTOR = 0.6;
 const OTHER_QUESTION_FACTOR = 0.85;
+/** "Now, the October outage." introduces its speaker's question, and seldom answers one. */
+const LEAD_IN_FACTOR = 0.7;
 const MISSING_ANSWER_TYPE_FACTOR = 0.6;
 /** Checking the answer type parses dates and numbers, which is too slow for every passage. */
 const MAX_TYPE_CHECKS = 50;
@@ -40,9 +42,11 @@ export function rankPassages(
     const coverage = sumBy(termScores, scores => scores[passageIndex] ?? 0);
     const speakerFactor = matchesSpeakers(passage, query) ? 1 : OTHER_SPEAKER_FACTOR;
     const questionFactor = asksForOtherType(passage, query.answerType) ? OTHER_QUESTION_FACTOR : 1;
+    const leadInFactor = isLeadIn(passage, passages[passageIndex + 1]) ? LEAD_IN_FACTOR : 1;
     const stems = [...passage.questionStems, ...passage.stems];
     const hasTerm = matches.some(match => match.getStrength(stems) > 0);
-    return { passage, passageIndex, hasTerm, score: coverage * speakerFactor * questionFactor };
+    const score = coverage * speakerFactor * questionFactor * leadInFactor;
+    return { passage, passageIndex, hasTerm, score };
   });
 
   const { answerType } = query;
@@ -77,6 +81,15 @@ function matchesSpeakers(passage: Passage, { speakers, nameStems }: Query): bool
     speakers.length === 0 ||
     speakers.includes(passage.speaker) ||
     nameStems.some(stem => passage.stems.includes(stem) || passage.questionStems.includes(stem))
+  );
+}
+
+function isLeadIn(
+  { speaker, questionSentences }: Passage,
+  nextPassage: Passage | undefined
+): boolean {
+  return (
+    questionSentences.length === 0 && nextPassage?.speaker === speaker && nextPassage.isQuestion
   );
 }
 

@@ -29,6 +29,6 @@ export function getContentStems(sentences: Sentence[]): Set<string> {
   return new Set(getContentWords(sentences).map(token => token.stem));
 }
 
-export function isNoun(token: Token): boolean {
-  return token.partOfSpeech === 'NOUN' || token.partOfSpeech === 'PROPN';
+export function isNoun({ partOfSpeech }: Pick<Token, 'partOfSpeech'>): boolean {
+  return partOfSpeech === 'NOUN' || partOfSpeech === 'PROPN';
 }
