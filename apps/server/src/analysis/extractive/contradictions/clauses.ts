@@ -23,7 +23,7 @@ const CONDITION_PATTERN = /\b(?:if|unless|suppose|supposing|imagine|assuming)\b/
 const POSSIBILITY_PATTERN = /\b(?:whether|wish|hope|hoping|would|could|might|should)\b/;
 /** These have a conditional form, but only hedge a statement of fact. */
 const HEDGING_IDIOM_PATTERN =
-  /\b(?:would (?:say|guess)|(?:it|that) would have been(?= about| around)|i suppose|if (?:that|memory serves|i (?:remember|recall)))\b/g;
+  /\b(?:would (?:have to )?(?:say|guess)|could (?:see|hear)|^that would (?:be|have been)|it would have been(?= about| around)|i suppose|if (?:that|memory serves|i (?:remember|recall)))\b/g;
 
 export function splitClauses({ tokens }: Sentence): Clause[] {
   const startIndexes = [...tokens.keys()].filter(

@@ -5,8 +5,9 @@ import type { Value } from '../values/value';
 import { getDimension } from './compareValues';
 import type { ValueStatement } from './statement';
 
+/** The `no` of `no heat` is not a cue. */
 const CORRECTION_PATTERN =
-  /\b(?:no|sorry|wait|actually|rather|correction|hang on|hold on|i mean|i meant|make (?:that|it)|scratch|strike that|misspoke|my mistake|i was wrong|you['’]re right)\b/i;
+  /\b(?:no(?! (?!i\b|it\b|we\b|the\b|that\b)\w)|sorry|wait|actually|rather|correction|hang on|hold on|i mean|i meant|make (?:that|it)|scratch|strike that|misspoke|my mistake|i was wrong|you['’]re right)\b/i;
 /** A correction follows the value that it replaces within this many segments. */
 const MAX_SEGMENT_DISTANCE = 4;
 /** The correction's cue stands within this many characters before the new value. */
@@ -18,8 +19,7 @@ export function applyCorrections(statements: ValueStatement[]): ValueStatement[]
   for (const statement of statements) {
     const index = result.findLastIndex(
       ({ turn, value }) =>
-        turn.speaker === statement.turn.speaker &&
-        getDimension(value) === getDimension(statement.value)
+        turn.speaker === statement.turn.speaker && canReplace(statement.value, value)
     );
     const earlier = result[index];
     if (earlier && isCorrection(statement, earlier)) {
@@ -29,6 +29,12 @@ export function applyCorrections(statements: ValueStatement[]): ValueStatement[]
     } else result.push(statement);
   }
   return result;
+}
+
+/** A bare number can replace any quantity: `Two weeks. No, three.` */
+function canReplace(later: Value, earlier: Value): boolean {
+  const isBareNumber = later.kind === 'count' && later.unit === null;
+  return isBareNumber ? 'unit' in earlier : getDimension(later) === getDimension(earlier);
 }
 
 function isCorrection(later: ValueStatement, earlier: ValueStatement): boolean {
@@ -71,7 +77,13 @@ function completeValue(later: Value, earlier: Value): Value {
   if (later.kind === 'date' && earlier.kind === 'date')
     return { ...pick(earlier, ['year', 'month']), ...later };
   if (later.kind === 'count' && later.unit === null && 'unit' in earlier) {
-    return { ...later, ...pick(earlier, ['kind', 'unit', 'ratePeriod']) };
+    const unitSize = earlier.statedNumber === 0 ? 1 : earlier.magnitude / earlier.statedNumber;
+    return {
+      ...later,
+      ...pick(earlier, ['kind', 'unit', 'ratePeriod']),
+      magnitude: later.magnitude * unitSize,
+      precision: later.precision * unitSize,
+    };
   }
   return later;
 }

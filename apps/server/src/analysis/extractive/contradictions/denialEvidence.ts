@@ -1,3 +1,5 @@
+import { intersectionBy } from 'es-toolkit';
+
 import { isGeneric, isPersonNoun } from '../lexicon/wordSenses';
 import type { Token } from '../text/tokenizer';
 import { extractValues } from '../values/extractValues';
@@ -10,7 +12,7 @@ import { collectTerms } from './terms';
 import { measureEventSimilarity } from './wordRelations';
 
 /** The share of the denied information that the other statement must affirm. */
-const MIN_COVERAGE = 0.45;
+const MIN_COVERAGE = 0.4;
 /** WordNet does not relate these, though each can report the same remark. */
 const SPEECH_VERBS = new Set('say tell ask mention inform notify advise warn'.split(' '));
 const FUTURE_PATTERN = /\b(?:(?<!\b(?:the|a|his|her|new) )will|going to|gonna)\b/;
@@ -41,10 +43,18 @@ function getDeniedWords({ proposition }: PolarStatement, affirmation: PolarState
   );
 }
 
-function affirmsPredicate({ predicate, sentence }: Proposition, { words }: Proposition): boolean {
+function affirmsPredicate(
+  { predicate, sentence, words: deniedWords }: Proposition,
+  { words }: Proposition
+): boolean {
   if (SPEECH_VERBS.has(predicate.lemma)) return words.some(word => SPEECH_VERBS.has(word.lemma));
   // "Did you use the phone?" asks about the phone, whichever verb the other speaker chooses.
-  if (sentence.isQuestion && isGeneric(predicate)) return true;
+  if (
+    sentence.isQuestion &&
+    isGeneric(predicate) &&
+    intersectionBy(words, deniedWords, word => word.lemma).length > 0
+  )
+    return true;
   return words.some(word => measureEventSimilarity(predicate, word) > 0);
 }
 
@@ -54,21 +64,37 @@ function hasSameParticipants(
   affirmation: PolarStatement,
   matcher: TermMatcher
 ): boolean {
+  if (areAboutDifferentSpeakers(denial, affirmation) || haveDifferentGenders(denial, affirmation))
+    return false;
+
+  const { predicate } = affirmation.proposition;
   const words = deniedWords.filter(word => word !== denial.proposition.predicate);
-  const affirmedWords = affirmation.proposition.words.filter(
-    word => word !== affirmation.proposition.predicate
-  );
-  return (
-    !areAboutDifferentSpeakers(denial, affirmation) &&
-    (words.length === 0
+  const affirmedWords = affirmation.proposition.words.filter(word => word !== predicate);
+  const sharesParticipant =
+    words.length === 0
       ? isAboutPerson(affirmation.proposition)
-      : words.some(word => matcher.hasMatch(word, affirmation.terms))) &&
+      : words.some(word => matcher.hasMatch(word, affirmation.terms));
+  // A question holds details that another speaker leaves out: "Did you exclude any from the
+  // analysis?" and "She excluded three."
+  if (denial.proposition.sentence.isQuestion && matcher.isSmallScope) {
+    const repeatsBareVerb =
+      predicate.stem === denial.proposition.predicate.stem &&
+      affirmedWords.every(word => word.offset < predicate.offset);
+    return sharesParticipant || (repeatsBareVerb && isAboutPerson(affirmation.proposition));
+  }
+  return (
+    sharesParticipant &&
     !haveContrast(
       { words, terms: denial.terms },
       { words: affirmedWords, terms: affirmation.terms },
       matcher
     )
   );
+}
+
+function haveDifferentGenders(first: PolarStatement, second: PolarStatement): boolean {
+  const pronouns = [first, second].map(({ proposition }) => proposition.subjectPronoun);
+  return pronouns.includes('he') && pronouns.includes('she');
 }
 
 function isAboutPerson({ subjectPronoun, words }: Proposition): boolean {

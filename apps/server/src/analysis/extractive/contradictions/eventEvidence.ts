@@ -1,11 +1,16 @@
-import { isGeneric } from '../lexicon/wordSenses';
+import { measureRelatedness } from '../lexicon/wordRelatedness';
+import { getRarity, isGeneric } from '../lexicon/wordSenses';
 import { getExpectedKind, isAnswer } from './questions';
 import type { ValueStatement } from './statement';
 import { discountByCoverage, type TermMatcher } from './termMatcher';
-import type { Terms } from './terms';
+import type { Term, Terms } from './terms';
 
 /** Too little for a finding without a shared term. */
-const SAME_FORM_EVIDENCE = 0.4;
+const SAME_FORM_EVIDENCE = 0.35;
+const EVIDENCE_PER_RELATEDNESS = 1.5;
+/** Two documents that share fewer nouns are not about one matter. */
+const MIN_SHARED_NOUNS = 2;
+const MIN_RELATED_TERM_WEIGHT = 0.7;
 /** Applies when the statements match only in the words around their clauses. */
 const CONTEXT_ONLY_FACTOR = 0.5;
 /** Applies when neither statement answers a question. Interviewers return to the same events. */
@@ -21,6 +26,7 @@ export function getEventEvidence(
 ): number {
   const evidence =
     getTermEvidence(first.terms, second.terms, matcher) +
+    getParaphraseEvidence(first, second, matcher) +
     (haveSameForm(first, second) ? SAME_FORM_EVIDENCE : 0);
   const isContextOnly =
     isClauseUnmatched(first, second, matcher) || isClauseUnmatched(second, first, matcher);
@@ -45,13 +51,40 @@ function getTermEvidence(first: Terms, second: Terms, matcher: TermMatcher): num
   return discountByCoverage(shared, total);
 }
 
-/** True for two dates in one month, and for two answers to questions that ask for a value. */
+/** In a few pages about one matter, `lane` and `road` are likely to be one thing. */
+function getParaphraseEvidence(
+  first: ValueStatement,
+  second: ValueStatement,
+  matcher: TermMatcher
+): number {
+  if (!matcher.isSmallScope) return 0;
+  const sharedCount = matcher.countSharedNouns(first.sentence.document, second.sentence.document);
+  if (sharedCount < MIN_SHARED_NOUNS) return 0;
+
+  const getNearTerms = ({ terms }: ValueStatement): Term[] =>
+    [...terms.values()].filter(term => term.weight >= MIN_RELATED_TERM_WEIGHT);
+  let bestRelatedness = 0;
+  for (const term of getNearTerms(first)) {
+    for (const otherTerm of getNearTerms(second))
+      bestRelatedness = Math.max(
+        bestRelatedness,
+        getRelatedness(term, otherTerm),
+        getRelatedness(otherTerm, term)
+      );
+  }
+  return EVIDENCE_PER_RELATEDNESS * bestRelatedness;
+}
+
+function getRelatedness(first: Term, second: Term): number {
+  const rarity = Math.min(getRarity(first.word.lemma), getRarity(second.word.lemma));
+  return first.weight * second.weight * rarity * measureRelatedness(first.word, second.word);
+}
+
+/** True for two dates in one month, and for other values when a question asks for either. */
 function haveSameForm(first: ValueStatement, second: ValueStatement): boolean {
-  const [firstMonth, secondMonth] = [first, second].map(({ value }) =>
-    value.kind === 'date' ? value.month : undefined
-  );
-  const isSameMonth = firstMonth !== undefined && firstMonth === secondMonth;
-  return isSameMonth || [first, second].every(({ turn }) => getExpectedKind(turn) !== undefined);
+  if (first.value.kind === 'date' && second.value.kind === 'date')
+    return first.value.month !== undefined && first.value.month === second.value.month;
+  return [first, second].some(({ turn }) => getExpectedKind(turn) !== undefined);
 }
 
 function isClauseUnmatched(

@@ -93,6 +93,61 @@ describe('conflicts', () => {
     ).toEqual(['amount']);
   });
 
+  it('matches loosely related words in two short files about one matter', () => {
+    const opening = 'The flood reached the farm.';
+    expect(
+      findKinds(
+        `${opening} | Q: How long was the lane cut off? | Nine days.`,
+        `That road was closed for two days. | Q: And then? | ${opening}`
+      )
+    ).toEqual(['duration']);
+  });
+
+  it('reads "just the one" as a count in reply to "how many"', () => {
+    expect(
+      findKinds('Q: How many dogs were loose? | Just the one.', 'Three dogs were loose.')
+    ).toEqual(['count']);
+  });
+
+  it('reads "that would be" as a statement of fact', () => {
+    expect(
+      findKinds('Q: When was the audit? | That would be June 5th.', 'The audit was on May 2nd.')
+    ).toEqual(['date']);
+  });
+
+  it('does not read the determiner "no" as a correction', () => {
+    expect(
+      findKinds(
+        'The leak started on May 6th. We had no heat in June.',
+        'The leak started on June 19th.'
+      )
+    ).toEqual(['date']);
+  });
+
+  it('reads a short answer that ends at a comma', () => {
+    expect(
+      findKinds('Q: Was the generator tested? | It was, we ran it.', 'Nobody tested the generator.')
+    ).toEqual(['denial']);
+  });
+
+  it('finds a denial whose question has details that the affirmation lacks', () => {
+    expect(
+      findKinds(
+        'Q: Did the agency send you a flood warning? | No.',
+        'We sent a warning to every farm.'
+      )
+    ).toEqual(['denial']);
+  });
+
+  it('gives a bare correction the unit of the value that it replaces', () => {
+    const [claim] = compareInterviews(
+      'The repair took two weeks. No, three.',
+      'The repair took two weeks.'
+    );
+
+    expect(claim?.text).toBe('The duration differs: Ana says “three”, but Ben says “two weeks”.');
+  });
+
   it('compares the corrected value of a speaker who corrects themself', () => {
     const claims = compareInterviews('The fine was $200. No, sorry, $300.', 'The fine was $200.');
 
@@ -183,6 +238,33 @@ describe('statements that do not conflict', () => {
       'a correction without punctuation',
       'we installed six pumps no wait eight pumps',
       'they installed eight pumps',
+    ],
+    [
+      'a correction of the day alone',
+      'The crane left on July 10th. Sorry, the 17th.',
+      'The crane left on July 17th.',
+    ],
+    [
+      'a correction of the year alone',
+      'The shop opened in 2019. No, sorry, 2018.',
+      'The shop opened in 2018.',
+    ],
+    ['a British half hour', 'The pub closed at half eleven.', 'The pub closed at 11:30.'],
+    ['a count hedged with "-odd"', 'We took thirty-odd children.', 'We took 33 children.'],
+    [
+      'a reply to a supposition',
+      'Q: And if the roof failed? | Then the repair costs $900.',
+      'The repair costs $400.',
+    ],
+    [
+      'a denial about a person of another gender',
+      'She never phoned the bank.',
+      'He phoned the bank.',
+    ],
+    [
+      'a claim that is put to the listener',
+      'I never signed the lease.',
+      'Q: You signed the lease. | Ask my lawyer.',
     ],
     ['two denials', 'The gate was not locked.', 'Nobody locked the gate.'],
     ["a denial of one's own action", 'I did not sign the lease.', 'I signed the lease.'],

@@ -19,7 +19,7 @@ export interface Proposition {
 /** `I did not see it` and `I do not remember` deny nothing about the event. */
 const MENTAL_STATE_WORDS = new Set(
   `see hear notice know remember recall think believe understand
-  mind care want mean sure idea`.split(/\s+/)
+  mind care want mean sure`.split(/\s+/)
 );
 /** `She refused to sign` and `she left without signing` do not affirm that she signed. */
 const UNREALIZED_PATTERN =
@@ -33,7 +33,9 @@ export function readProposition(clause: Clause, sentence: Sentence): Proposition
   const { negator, isHypothetical } = clause;
   const tokens = negator || sentence.isQuestion ? removeAdjunct(clause.tokens) : clause.tokens;
   const hasVerb = tokens.some(token => ['VERB', 'AUX'].includes(token.partOfSpeech));
-  const isMentalState = tokens.some(token => MENTAL_STATE_WORDS.has(token.lemma));
+  const isMentalState = tokens.some(({ lemma, partOfSpeech }) =>
+    partOfSpeech === 'NOUN' ? lemma === 'idea' : MENTAL_STATE_WORDS.has(lemma)
+  );
   const isUnrealized = UNREALIZED_PATTERN.test(tokens.map(token => token.lemma).join(' '));
   if (isHypothetical || !hasVerb || isMentalState || isUnrealized) return undefined;
 

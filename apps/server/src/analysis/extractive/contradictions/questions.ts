@@ -1,4 +1,7 @@
+import { takeWhile } from 'es-toolkit';
+
 import type { Sentence } from '../text/sentences';
+import { joinNormalWords } from '../text/tokenizer';
 import type { Turn } from '../text/turns';
 import { findCountedNoun } from '../values/extractValues';
 import { parseUnit } from '../values/units';
@@ -65,7 +68,9 @@ export function addAskedUnit(value: Value, turn: Turn): Value {
 export function getPolarAnswer(turn: Turn): 'yes' | 'no' | undefined {
   const question = turn.questionSentences.at(-1);
   if (!question || OPEN_QUESTION_PATTERN.test(question.normalText)) return undefined;
-  const replyText = turn.sentences[0]?.normalText ?? '';
-  if (NO_PATTERN.test(replyText)) return 'no';
-  return YES_PATTERN.test(replyText) ? 'yes' : undefined;
+  const tokens = turn.sentences[0]?.tokens ?? [];
+  // A short answer can end at a comma: "It was, we ran it on Thursday."
+  const replyTexts = [tokens, takeWhile(tokens, token => token.text !== ',')].map(joinNormalWords);
+  if (replyTexts.some(text => NO_PATTERN.test(text))) return 'no';
+  return replyTexts.some(text => YES_PATTERN.test(text)) ? 'yes' : undefined;
 }

@@ -6,9 +6,8 @@ import { discountByCoverage, type TermMatcher } from './termMatcher';
 /** Returns the indexed statements of other documents that can describe the event of `query`. */
 type CandidateFinder<T> = (query: Statement, requiredEvidence: number) => T[];
 
-/** Within these limits every statement is a candidate, since a paraphrase can share no stem. */
-const MAX_EXHAUSTIVE_COUNT = 20;
-const MAX_EXHAUSTIVE_SENTENCE_COUNT = 400;
+/** In a small scope, this many statements are all candidates: a paraphrase can share no stem. */
+const MAX_EXHAUSTIVE_COUNT = 30;
 const MAX_CANDIDATE_COUNT = 5;
 /** A stem in more statements than this identifies no event. */
 const MAX_POSTING_COUNT = 100;
@@ -44,13 +43,11 @@ export function createStatementIndex<T extends Statement>(
   return (query, requiredEvidence) => {
     const isInOtherDocument = ({ sentence }: T): boolean =>
       sentence.document !== query.sentence.document;
-    if (
-      statements.length <= MAX_EXHAUSTIVE_COUNT &&
-      matcher.sentenceCount <= MAX_EXHAUSTIVE_SENTENCE_COUNT
-    )
+    if (statements.length <= MAX_EXHAUSTIVE_COUNT && matcher.isSmallScope)
       return statements.filter(isInOtherDocument);
     const totalInformation = matcher.getTotalInformation(query.terms);
     const isSufficient = (evidence: number): boolean =>
+      matcher.isSmallScope ||
       discountByCoverage(evidence, totalInformation) >= requiredEvidence * MIN_EXACT_SHARE;
     const candidates = [...sumExactEvidence(query)].filter(
       ([statement, evidence]) => isSufficient(evidence) && isInOtherDocument(statement)

@@ -1,12 +1,18 @@
-import { orderBy, sumBy } from 'es-toolkit';
+import { intersection, memoize, orderBy, sumBy, uniq } from 'es-toolkit';
 
-import { getRarity, type Word } from '../lexicon/wordSenses';
+import type { AnalysisDocument } from '../../../adapters/analyzer/transcriptAnalyzer';
+import { getRarity, isGeneric, type Word } from '../lexicon/wordSenses';
+import { getContentWords, isNoun } from '../text/contentWords';
 import type { Sentence } from '../text/sentences';
 import type { Term, Terms } from './terms';
 import { measureEventSimilarity } from './wordRelations';
 
 export interface TermMatcher {
   sentenceCount: number;
+  /** True for a few pages of text, in which two statements are seldom alike by chance. */
+  isSmallScope: boolean;
+  /** Counts the specific nouns that both documents use. */
+  countSharedNouns(first: AnalysisDocument, second: AnalysisDocument): number;
   /** How unlikely two statements are to share `word` by chance, in nats. */
   getInformation(word: Word): number;
   hasMatch(word: Word, terms: Terms): boolean;
@@ -18,6 +24,7 @@ export interface TermMatcher {
 
 /** Added to the sentence count, so that a word is informative even in two one-sentence files. */
 const PRIOR_SENTENCE_COUNT = 100;
+const MAX_SMALL_SCOPE_SENTENCES = 400;
 const MIN_MAIN_TERM_WEIGHT = 0.5;
 const MAX_MAIN_TERM_COUNT = 8;
 const MIN_MATCH_STRENGTH = 0.55;
@@ -28,6 +35,10 @@ export function createTermMatcher(sentences: Sentence[]): TermMatcher {
     for (const stem of new Set(tokens.map(token => token.stem)))
       sentenceCounts.set(stem, (sentenceCounts.get(stem) ?? 0) + 1);
   }
+  const getNouns = memoize((document: AnalysisDocument) => {
+    const words = getContentWords(sentences.filter(sentence => sentence.document === document));
+    return uniq(words.filter(word => isNoun(word) && !isGeneric(word)).map(word => word.stem));
+  });
 
   function getInformation({ stem, lemma }: Word): number {
     const frequency = (sentenceCounts.get(stem) ?? 1) / (sentences.length + PRIOR_SENTENCE_COUNT);
@@ -62,6 +73,8 @@ export function createTermMatcher(sentences: Sentence[]): TermMatcher {
 
   return {
     sentenceCount: sentences.length,
+    isSmallScope: sentences.length <= MAX_SMALL_SCOPE_SENTENCES,
+    countSharedNouns: (first, second) => intersection(getNouns(first), getNouns(second)).length,
     getInformation,
     hasMatch,
     getSharedInformation,

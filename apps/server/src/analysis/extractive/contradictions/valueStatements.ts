@@ -16,8 +16,11 @@ import { collectValueTerms, EARLIER_TURN_WEIGHTS } from './valueContext';
 
 const ABOUT_SPEAKER_PATTERN =
   /\bhow (?:long have|old are) you\b|\bi (?:am|have (?:been|lived|worked))\b/;
+/** The reply to `And if it had rained?` states no fact. `If you know, when…` supposes nothing. */
+const SUPPOSITION_PATTERN =
+  /^(?:(?:and|but|so|what) )*(?:if(?! you (?:know|recall|remember|can))|suppose|supposing)\b/;
 /** `It did not arrive until June` and `we had no heat for a week` do state their values. */
-const NEGATION_ENDING_WORDS = ['until', 'till', 'for'];
+const NEGATION_ENDING_WORDS = ['until', 'till', 'for', 'since'];
 
 /** Returns the values that the speakers of one document state as facts and do not correct. */
 export function findValueStatements(turns: Turn[]): ValueStatement[] {
@@ -45,6 +48,7 @@ export function findValueStatements(turns: Turn[]): ValueStatement[] {
 
 /** A `yes` asserts the question that it answers: `You signed on March 3rd?` */
 function getAssertedSentences(turn: Turn): Sentence[] {
+  if (SUPPOSITION_PATTERN.test(turn.questionSentences.at(-1)?.normalText ?? '')) return [];
   const confirmedQuestions = getPolarAnswer(turn) === 'yes' ? turn.questionSentences.slice(-1) : [];
   return [...confirmedQuestions, ...turn.sentences.filter(sentence => !sentence.isQuestion)];
 }

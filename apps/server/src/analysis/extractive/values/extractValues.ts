@@ -20,6 +20,8 @@ const VALUE_WORD_PATTERN = new RegExp(
     'noon|tomorrow|once|twice|couple|single|half|quarter|dozen|hundred|thousand|illion|grand',
   'i'
 );
+/** In reply to `How many?`, the number of `just the one` is a count. */
+const LIMITED_COUNT_PATTERN = /\b(?:just|only) the $/i;
 
 /**
  * Returns the dates, clock times, amounts, counts and durations of `sentence`, in text order.
@@ -41,7 +43,12 @@ export function extractValues(sentence: Sentence, expectedKind?: ValueKind): Val
       return { hedge, ...match, start, end, text: sentence.text.slice(start, end) };
     })
     .map(value => addCountedNoun(value, sentence.tokens))
-    .filter(value => !isPronounOrLabel(value, sentence.tokens));
+    .filter(
+      value =>
+        !isPronounOrLabel(value, sentence.tokens) ||
+        (expectedKind === 'count' &&
+          LIMITED_COUNT_PATTERN.test(sentence.text.slice(0, value.start)))
+    );
 }
 
 /** Overwrites `ranges`, so that the next parser does not read their digits again. */

@@ -13,6 +13,8 @@ const ORDINAL_DAY = `${DAY}(?:st|nd|rd|th)`;
 const YEAR = '(?:1[6-9]|20)\\d\\d';
 const ANY_MONTH = `(?:${MONTH}|(?:jan|feb|apr|aug|sept?|oct|nov|dec)\\b\\.?)`;
 const CALENDAR_UNIT = '(?:day|week|month|year)';
+/** A correction repeats only the day or the year: `No, sorry, the 17th.` */
+const CORRECTION_CUE = '\\b(?:no|sorry|wait|actually|hang on|i mean|make that)[,.]? ';
 
 // chrono-node reads these spans. It is not given whole sentences, in which it takes "sat", "sun"
 // and "for 2 weeks" as dates.
@@ -31,8 +33,8 @@ const RELATIVE_DATE = `(?:the day before )?yesterday|tomorrow|(?:\\d+|a) ${CALEN
 const DATE_PATTERN = new RegExp(
   `\\b(?:(?<absolute>${ABSOLUTE_DATE})(?:,? the (?<trailingDay>${ORDINAL_DAY})${PHRASE_END})?` +
     `|(?<relative>${RELATIVE_DATE})` +
-    `|(?<=^|\\b(?:on|by|was|is|until|since|for|before|after) )the (?<day>${ORDINAL_DAY})${PHRASE_END}` +
-    `|(?<=^|\\b(?:in|since|until|of|early|late|year) )(?<year>${YEAR})(?! [a-z]+[^a]s\\b))\\b`,
+    `|(?<=^|\\b(?:on|by|was|is|until|since|for|before|after) |${CORRECTION_CUE})the (?<day>${ORDINAL_DAY})${PHRASE_END}` +
+    `|(?<=^|\\b(?:in|since|until|of|early|late|year) |${CORRECTION_CUE})(?<year>${YEAR})(?! [a-z]+[^a]s\\b))\\b`,
   'g'
 );
 

@@ -28,6 +28,8 @@ const REWRITE_RULES: [RegExp, Replacer][] = [
   // an hour and a half
   [/\b(?:an?|(\d+)) (\w+) and a half\b/g, ([, whole = '1', unit]) => `${whole}.5 ${unit}`],
   [/\b(?:half an?|a half)[ -](?=\w)/g, () => '0.5 '],
+  // British: half 11
+  [new RegExp(`\\bhalf (?=${CLOCK_HOUR}${PHRASE_END})`, 'g'), () => 'half past '],
   // 3 quarters of an hour
   [/\b(?:a |(3)[ -])?quarters? of an?\b/g, ([, count = '1']) => String(Number(count) / 4)],
   // 40 grand
@@ -37,6 +39,8 @@ const REWRITE_RULES: [RegExp, Replacer][] = [
   // $3.5m
   [/(?<=[$£€][\d.]{1,6})(?:m|(bn?))\b/g, ([, billion]) => (billion ? ' billion' : ' million')],
   [LARGE_NUMBER_PATTERN, ([words]) => String(parseNumberWords(words))],
+  // 30-odd
+  [/\b(\d+)-odd\b/g, ([, digits]) => `about ${digits}`],
   // 9 oh 5
   [/(?<=\d)[ -]oh?[ -](\d)\b/g, ([, digit]) => ` 0${digit}`],
   // 20 24
