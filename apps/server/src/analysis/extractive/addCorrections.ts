@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit';
 
 import type { Claim } from '../../adapters/analyzer/transcriptAnalyzer';
+import { CORRECTION_PATTERN } from './contradictions/corrections';
 import { findValueStatements } from './contradictions/valueStatements';
 import { createReferences } from './text/createClaim';
 import { removeDisfluencies } from './text/removeDisfluencies';
@@ -11,14 +12,18 @@ import type { Turn } from './text/turns';
 const SEARCHED_TURNS = 3;
 const SEARCHED_SENTENCES_PER_TURN = 3;
 
+interface Position {
+  sentence: Sentence;
+  turnIndex: number;
+}
+
+/** Every section of an analysis passes the same `turns`. */
+const positionsByTurns = new WeakMap<Turn[], Record<string, Position[]>>();
+
 /** Adds the speaker's own correction to each claim that quotes a date or number they withdrew. */
 export function addCorrections(claims: Claim[], turns: Turn[]): Claim[] {
-  const positionsBySegmentId = groupBy(
-    turns.flatMap(({ sentences }, turnIndex) =>
-      sentences.map(sentence => ({ sentence, turnIndex }))
-    ),
-    ({ sentence }) => sentence.parts[0]?.segment.id ?? ''
-  );
+  const positionsBySegmentId = positionsByTurns.get(turns) ?? indexPositions(turns);
+  positionsByTurns.set(turns, positionsBySegmentId);
   return claims.map(claim => {
     const citedPositions = claim.references.flatMap(({ segmentId, quote }) =>
       (positionsBySegmentId[segmentId] ?? []).filter(({ sentence }) =>
@@ -38,25 +43,38 @@ export function addCorrections(claims: Claim[], turns: Turn[]): Claim[] {
   });
 }
 
+function indexPositions(turns: Turn[]): Record<string, Position[]> {
+  return groupBy(
+    turns.flatMap(({ sentences }, turnIndex) =>
+      sentences.map(sentence => ({ sentence, turnIndex }))
+    ),
+    ({ sentence }) => sentence.parts[0]?.segment.id ?? ''
+  );
+}
+
 function findCorrection(
   citedSentences: Sentence[],
   [turn, ...nextTurns]: Turn[]
 ): Sentence | undefined {
   if (!turn) return undefined;
-  const citedStatements = findValueStatements([{ ...turn, sentences: citedSentences }]);
-  if (citedStatements.length === 0) return undefined;
-
   const endIndex = turn.sentences.findLastIndex(sentence => citedSentences.includes(sentence)) + 1;
   const nextSentences = turn.sentences.slice(endIndex, endIndex + SEARCHED_SENTENCES_PER_TURN);
-  const finalStatements = findValueStatements([
+  const searchedTurns = [
     { ...turn, sentences: [...citedSentences, ...nextSentences] },
-    ...nextTurns.map(next => ({
-      ...next,
-      sentences: next.sentences.slice(0, SEARCHED_SENTENCES_PER_TURN),
-    })),
-  ]);
+    ...nextTurns
+      .filter(next => next.speaker === turn.speaker)
+      .map(next => ({ ...next, sentences: next.sentences.slice(0, SEARCHED_SENTENCES_PER_TURN) })),
+  ];
+  // Reading values is much slower than looking for a cue.
+  const hasCue = searchedTurns.some(({ sentences }) =>
+    sentences.some(({ text }) => CORRECTION_PATTERN.test(text))
+  );
+  if (!hasCue) return undefined;
+
+  const citedStatements = findValueStatements([{ ...turn, sentences: citedSentences }]);
+  if (citedStatements.length === 0) return undefined;
   // A correction takes the index of the statement that it replaces.
-  return finalStatements
+  return findValueStatements(searchedTurns)
     .slice(0, citedStatements.length)
     .find((statement, index) => statement.sentence !== citedStatements[index]?.sentence)?.sentence;
 }

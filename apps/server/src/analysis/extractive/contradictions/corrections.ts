@@ -6,7 +6,7 @@ import { getDimension } from './compareValues';
 import type { ValueStatement } from './statement';
 
 /** The `no` of `no heat` is not a cue. */
-const CORRECTION_PATTERN =
+export const CORRECTION_PATTERN =
   /\b(?:no(?! (?!i\b|it\b|we\b|the\b|that\b)\w)|sorry|wait|actually|rather|correction|hang on|hold on|i mean|i meant|make (?:that|it)|scratch|strike that|misspoke|my mistake|i was wrong|you['’]re right)\b/i;
 /** A correction follows the value that it replaces within this many segments. */
 const MAX_SEGMENT_DISTANCE = 4;

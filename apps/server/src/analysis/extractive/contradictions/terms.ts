@@ -63,7 +63,8 @@ function readEventWord(token: Token, index: number, tokens: Token[]): Token | un
   if (!isContentWord(token) || token.partOfSpeech === 'NUM' || token.partOfSpeech === 'ADV')
     return undefined;
   // "Lock up" is still "lock", but "give up" is not "give".
-  return (isGeneric(token) && readPhrasalVerb(tokens, index)) || token;
+  if (token.partOfSpeech !== 'VERB' || !isGeneric(token)) return token;
+  return readPhrasalVerb(tokens, index) ?? token;
 }
 
 function followsArticle(tokens: Token[], index: number): boolean {

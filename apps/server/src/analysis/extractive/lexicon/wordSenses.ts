@@ -6,6 +6,8 @@ import { findSenses, type Sense, type WordClass } from './wordNet';
 
 export type Word = Pick<Token, 'lemma' | 'stem' | 'partOfSpeech'>;
 
+type LikelySense = Pick<Sense, 'synsetId' | 'category'> & { weight: number };
+
 const WORD_CLASSES: Partial<Record<Word['partOfSpeech'], WordClass>> = {
   NOUN: 'noun',
   PROPN: 'noun',
@@ -28,7 +30,7 @@ export function getWordKey({ lemma, partOfSpeech }: Word): string {
 }
 
 /** Returns the likely senses of `word`. The most likely has weight 1. */
-export function getLikelySenses(word: Word): (Sense & { weight: number })[] {
+export const getLikelySenses = memoizeBounded((word: Word): LikelySense[] => {
   const senses = findSenses(word.lemma);
   const getFrequency = ({ tagCount, rank, wordClass }: Sense): number =>
     (tagCount + 1 / rank) *
@@ -36,11 +38,12 @@ export function getLikelySenses(word: Word): (Sense & { weight: number })[] {
   const maxFrequency = Math.max(...senses.map(getFrequency));
   return senses
     .map(sense => ({
-      ...sense,
+      synsetId: sense.synsetId,
+      category: sense.category,
       weight: (getFrequency(sense) / maxFrequency) ** SENSE_WEIGHT_EXPONENT,
     }))
     .filter(sense => sense.weight >= MIN_SENSE_WEIGHT);
-}
+}, getWordKey);
 
 /** Returns how rare a lemma is in general English: near 0 for `thing`, and 1 for `contactor`. */
 export const getRarity = memoizeBounded(

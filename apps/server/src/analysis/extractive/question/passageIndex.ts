@@ -45,7 +45,9 @@ export function createPassageIndex(turns: Turn[]): PassageIndex {
   const getStems = (sentences: Sentence[]): string[] =>
     sentences.flatMap(sentence => wordsBySentence.get(sentence) ?? []).map(word => word.stem);
   const passages = turns.flatMap(splitTurn).map(turn => ({
-    ...turn,
+    speaker: turn.speaker,
+    sentences: turn.sentences,
+    questionSentences: turn.questionSentences,
     document: turn.sentences[0]?.document,
     segmentId: turn.sentences[0]?.parts[0]?.segment.id,
     tokenCount: sumBy(turn.sentences, sentence => sentence.tokens.length),

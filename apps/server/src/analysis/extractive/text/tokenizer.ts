@@ -1,7 +1,14 @@
 import type { TextRange } from '@quotepin/core';
-import { memoize, once } from 'es-toolkit';
+import { once } from 'es-toolkit';
 import englishModel from 'wink-eng-lite-web-model';
-import createWinkNlp, { type ItsFunction, type PartOfSpeech, type WinkMethods } from 'wink-nlp';
+import createWinkNlp, {
+  type ItemToken,
+  type ItsFunction,
+  type PartOfSpeech,
+  type WinkMethods,
+} from 'wink-nlp';
+
+import { memoizeBounded } from '../lexicon/memoizeBounded';
 
 export interface Token {
   /** As written. A contraction is two tokens: `did` and `n't`. */
@@ -23,9 +30,12 @@ interface TokenizedSentence extends TextRange {
   tokens: Token[];
 }
 
+type WordForm = Pick<Token, 'lemma' | 'stem' | 'isStopWord'>;
+
 interface Tokenizer {
   nlp: WinkMethods;
-  stemWord: (word: string) => string;
+  /** By part of speech and normal form. Lemmatizing every occurrence of a word is slow. */
+  wordForms: Map<string, WordForm>;
 }
 
 // The model's `metaCER` loader JSON-encodes its own previous result. That string doubles with every
@@ -35,10 +45,7 @@ const model = { ...englishModel, metaCER: once(englishModel.metaCER as () => unk
 let tokenizer: Tokenizer | undefined;
 
 function loadTokenizer(): Tokenizer {
-  tokenizer ??= {
-    nlp: createWinkNlp(model, ['sbd', 'pos']),
-    stemWord: memoize(englishModel.addons.stem as (word: string) => string),
-  };
+  tokenizer ??= { nlp: createWinkNlp(model, ['sbd', 'pos']), wordForms: new Map() };
   return tokenizer;
 }
 
@@ -50,47 +57,55 @@ export function unloadTokenizer(): void {
   tokenizer = undefined;
 }
 
-export function getStem(word: string): string {
-  // The stemmer uses the digit 3 as an internal marker, and so corrupts numbers.
-  return /\d/.test(word) ? word : loadTokenizer().stemWord(word);
-}
+const stemWord = englishModel.addons.stem as (word: string) => string;
+
+// The stemmer uses the digit 3 as an internal marker, and so corrupts numbers.
+export const getStem = memoizeBounded((word: string) => (/\d/.test(word) ? word : stemWord(word)));
 
 /** Returns the sentences of `text`, without whitespace tokens. */
 export function tokenizeSentences(text: string): TokenizedSentence[] {
-  const { its, readDoc } = loadTokenizer().nlp;
+  const { nlp, wordForms } = loadTokenizer();
+  const { its } = nlp;
   const inputText = prepareText(text);
-  const document = readDoc(inputText);
-  const allTokens = document.tokens();
-  const normals = allTokens.out(its.normal);
-  const lemmas = allTokens.out(its.lemma as ItsFunction<string>);
-  const partsOfSpeech = allTokens.out(its.pos) as PartOfSpeech[];
-  const stopWordFlags = allTokens.out(its.stopWordFlag);
+  const document = nlp.readDoc(inputText);
+  const items = document.tokens();
+  const normals = items.out(its.normal);
+  const partsOfSpeech = items.out(its.pos) as PartOfSpeech[];
 
   let searchOffset = 0;
-  const tokens = allTokens.out().map((tokenText, index): Token => {
+  const tokens = items.out().map((tokenText, index): Token => {
     const offset = Math.max(inputText.indexOf(tokenText, searchOffset), searchOffset);
     searchOffset = offset + tokenText.length;
-    // A possessive before punctuation stays one token.
-    const lemma = (lemmas[index] ?? tokenText).toLowerCase().replace(/(?<=.)'s$/, '');
+    const partOfSpeech = partsOfSpeech[index] ?? 'X';
+    const normal = normals[index] ?? tokenText;
+    const key = `${partOfSpeech} ${normal}`;
+    const form = wordForms.get(key) ?? readWordForm(items.itemAt(index), nlp);
+    wordForms.set(key, form);
+    const { lemma, stem, isStopWord } = form;
     return {
       text: text.slice(offset, searchOffset),
-      normal: normals[index] ?? lemma,
+      normal,
       lemma,
-      stem: getStem(lemma),
-      partOfSpeech: partsOfSpeech[index] ?? 'X',
-      isStopWord: stopWordFlags[index] === true,
+      stem,
+      partOfSpeech,
+      isStopWord,
       offset,
     };
   });
 
   const spans = document.sentences().out(its.span) as [number, number][];
   return spans
-    .map(([firstIndex, lastIndex]) =>
-      tokens.slice(firstIndex, lastIndex + 1).flatMap(splitFirstPersonContraction)
-    )
-    .map(sentenceTokens => sentenceTokens.filter(token => token.text.trim() !== ''))
+    .map(([firstIndex, lastIndex]) => repairTokens(tokens.slice(firstIndex, lastIndex + 1)))
     .filter(sentenceTokens => sentenceTokens.some(isWord))
     .map(createSentence);
+}
+
+function readWordForm(item: ItemToken, { its }: WinkMethods): WordForm {
+  // A possessive before punctuation stays one token.
+  const lemma = (item.out(its.lemma as ItsFunction<string | undefined>) ?? item.out())
+    .toLowerCase()
+    .replace(/(?<=.)'s$/, '');
+  return { lemma, stem: getStem(lemma), isStopWord: item.out(its.stopWordFlag) === true };
 }
 
 /** Makes the offsets of `tokens` relative to the first token, in place: copying them is slow. */
@@ -109,16 +124,24 @@ function prepareText(text: string): string {
   return (
     text
       // Its patterns take quadratic time on a long run without spaces, which is not speech.
-      .replace(/\S{100,}/g, run => ' '.repeat(run.length))
+      .replace(/(?<!\S)\S{100,}/g, run => ' '.repeat(run.length))
       .replaceAll('’', "'")
       // It reads every "no." as the abbreviation of "number", which does not end a sentence.
       .replace(/\b(no)\.(?! ?\d|\.)/gi, '$1!')
   );
 }
 
-/** wink-nlp splits the other contractions, and tags "I'm" as a name. */
+/** Drops whitespace. wink-nlp splits the other contractions, and tags "I'm" as a name. */
+function repairTokens(tokens: Token[]): Token[] {
+  const result: Token[] = [];
+  for (const token of tokens) {
+    if (token.normal === "i'm") result.push(...splitFirstPersonContraction(token));
+    else if (token.text.trim() !== '') result.push(token);
+  }
+  return result;
+}
+
 function splitFirstPersonContraction(token: Token): Token[] {
-  if (token.normal !== "i'm") return [token];
   const { text, offset } = token;
   const pronoun = { normal: 'i', lemma: 'i', stem: 'i', partOfSpeech: 'PRON' } as const;
   const auxiliary = { normal: 'am', lemma: 'be', stem: 'be', partOfSpeech: 'AUX' } as const;

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { AnalysisDocument } from '../../../adapters/analyzer/transcriptAnalyzer';
 import { type Sentence, splitSentences } from './sentences';
 
@@ -47,7 +49,7 @@ function findOpenQuestion(earlierTurns: Turn[], speaker: string): Sentence[] {
   const questionSentences = getClosingQuestion(previousTurn);
   if (questionSentences.length > 0 || !secondPreviousTurn) return questionSentences;
 
-  const tokenCount = previousTurn.sentences.flatMap(sentence => sentence.tokens).length;
+  const tokenCount = sumBy(previousTurn.sentences, sentence => sentence.tokens.length);
   const isInterjection =
     secondPreviousTurn.speaker !== speaker && tokenCount <= MAX_INTERJECTION_TOKENS;
   return isInterjection ? getClosingQuestion(secondPreviousTurn) : [];

@@ -42,7 +42,8 @@ export function findDates(text: string, referenceDate: Date): DateMatch[] {
   return [...text.matchAll(DATE_PATTERN)].flatMap((match): DateMatch[] => {
     const { absolute, relative, year, trailingDay, day = trailingDay } = match.groups ?? {};
     const reference = { instant: referenceDate, timezone: 'UTC' };
-    const [result] = chrono.parse(absolute ?? relative ?? '', reference);
+    const dateText = absolute ?? relative;
+    const [result] = dateText ? chrono.parse(dateText, reference) : [];
     if (!result && !day && !year) return [];
     return [
       {
