@@ -11,7 +11,7 @@ const PROCEDURAL_PATTERN =
 const DANGLING_PARTS_OF_SPEECH = ['DET', 'CCONJ', 'SCONJ', 'INTJ'];
 
 /** Statements of fact are rich in articles and prepositions, and small talk is not. */
-const PHRASE_DENSITY_WEIGHT = 2;
+const PHRASE_DENSITY_WEIGHT = 3;
 const MINOR_DEFECT_FACTOR = 0.96;
 const MAJOR_DEFECT_FACTOR = 0.65;
 

@@ -5,7 +5,7 @@ import { getQuality } from './getQuality';
 import type { StemWeights } from './stemWeights';
 
 /** Added to each excerpt's length, so that very short ones do not win on density alone. */
-const LENGTH_OFFSET_WORDS = 15;
+const LENGTH_OFFSET_WORDS = 10;
 /** What remains of a stem's weight once a selected excerpt holds it. */
 const COVERED_STEM_FACTOR = 0.3;
 

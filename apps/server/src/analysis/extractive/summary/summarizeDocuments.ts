@@ -15,6 +15,8 @@ const MIN_CONTENT_STEMS = 3;
 const PHRASES_PER_HEADING = 3;
 /** Favors the phrases that the claims under the heading use. */
 const QUOTED_PHRASE_FACTOR = 2;
+/** A word's weight in its topic counts for less than its weight in the whole recording. */
+const TOPIC_EXPONENT = 0.25;
 
 /** Returns one section for each topic of each document, in order. */
 export function summarizeDocuments(excerpts: Excerpt[]): ClaimSection[] {
@@ -75,12 +77,12 @@ function createHeading(
   return upperFirst(new Intl.ListFormat('en-GB').format(texts));
 }
 
-/** The geometric mean favors the words that matter both to the topic and to the whole recording. */
+/** A geometric mean favors the words that matter both to the topic and to the whole recording. */
 function combineWeights(topicWeights: StemWeights, documentWeights: StemWeights): StemWeights {
   return new Map(
     [...topicWeights].map(([stem, weight]) => [
       stem,
-      Math.sqrt(weight * (documentWeights.get(stem) ?? 0)),
+      weight ** TOPIC_EXPONENT * (documentWeights.get(stem) ?? 0) ** (1 - TOPIC_EXPONENT),
     ])
   );
 }
