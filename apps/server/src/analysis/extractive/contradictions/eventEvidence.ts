@@ -2,7 +2,7 @@ import { measureRelatedness } from '../lexicon/wordRelatedness';
 import { getRarity, isGeneric } from '../lexicon/wordSenses';
 import { getExpectedKind, isAnswer } from './questions';
 import type { ValueStatement } from './statement';
-import { discountByCoverage, type TermMatcher } from './termMatcher';
+import { discountByCoverage, getMainTerms, type TermMatcher } from './termMatcher';
 import type { Term, Terms } from './terms';
 
 /** Too little for a finding without a shared term. */
@@ -62,7 +62,7 @@ function getParaphraseEvidence(
   if (sharedCount < MIN_SHARED_NOUNS) return 0;
 
   const getNearTerms = ({ terms }: ValueStatement): Term[] =>
-    [...terms.values()].filter(term => term.weight >= MIN_RELATED_TERM_WEIGHT);
+    getMainTerms(terms).filter(term => term.weight >= MIN_RELATED_TERM_WEIGHT);
   let bestRelatedness = 0;
   for (const term of getNearTerms(first)) {
     for (const otherTerm of getNearTerms(second))

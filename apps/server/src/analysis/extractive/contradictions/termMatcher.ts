@@ -90,7 +90,7 @@ export function discountByCoverage(sharedInformation: number, totalInformation: 
 }
 
 /** Only these are looked up in WordNet, which costs far more than comparing stems. */
-function getMainTerms(terms: Terms): Term[] {
+export function getMainTerms(terms: Terms): Term[] {
   const heavyTerms = [...terms.values()].filter(term => term.weight >= MIN_MAIN_TERM_WEIGHT);
   return orderBy(heavyTerms, ['weight'], ['desc']).slice(0, MAX_MAIN_TERM_COUNT);
 }
