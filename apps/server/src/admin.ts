@@ -1,8 +1,9 @@
 import { program } from 'commander';
 
 import { type RunAdminAction, runWithAdminContext } from './admin/adminContext';
-import { formatLine, getErrorMessage } from './admin/output';
+import { formatLine } from './admin/output';
 import { registerBillingCommands } from './billing/adminCommands';
+import { getErrorMessage } from './getErrorMessage';
 import { registerOrganizationCommands } from './organizations/adminCommands';
 import { registerOrderCommands, registerPaymentCommands } from './review-orders/adminCommands';
 

@@ -1,9 +1,9 @@
 import type { Config } from './config';
-import { createDatabasePool, migrateDatabase, runWithSchemaLock } from './db/database';
+import { createDatabasePool } from './db/database';
 import { startNotificationListener } from './db/notifications';
 import type { Adapters, Dependencies } from './dependencies';
-import { startJobQueue } from './jobs/jobQueue';
 import type { Logger } from './logger';
+import { prepareDatabase } from './prepareDatabase';
 
 /** Connects to PostgreSQL, applies pending migrations and starts the job queue. */
 export async function openDependencies(
@@ -12,10 +12,7 @@ export async function openDependencies(
   logger: Logger
 ): Promise<Dependencies> {
   const database = createDatabasePool(config.DATABASE_URL, logger);
-  const jobQueue = await runWithSchemaLock(database, async () => {
-    await migrateDatabase(database);
-    return startJobQueue(database, logger);
-  });
+  const jobQueue = await prepareDatabase(database, logger);
   const notifications = await startNotificationListener(config.DATABASE_URL, logger);
   return { ...adapters, config, database, jobQueue, logger, notifications };
 }

@@ -1,5 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
 
+import { replaceDatabaseName } from '../../../dev/server/databases';
 import { createTemporaryEnvironment } from '../../../dev/server/temporaryEnvironment';
 import { openProductionDependencies } from './openProductionDependencies';
 import { ConfigError } from './parseSettings';
@@ -14,6 +15,10 @@ const validEnvironment = {
 };
 
 test.for([
+  [
+    'cannot connect to PostgreSQL',
+    { DATABASE_URL: replaceDatabaseName(variables.DATABASE_URL, 'quotepin_missing') },
+  ],
   ['SPEECH_ENGINE: must be set', { SPEECH_ENGINE: '' }],
   ['SPEECH_SERVER_URL: must be set', { SPEECH_SERVER_URL: '' }],
   ['SPEECH_SERVER_URL: must be an http', { SPEECH_SERVER_URL: 'speech.example:8080' }],
