@@ -17,7 +17,7 @@ interface SerializedError {
  * Omits the message of every error but a LoggableError: database drivers and parsers quote their
  * input there, and that input can be transcript text.
  */
-export function serializeError(error: unknown): SerializedError {
+function serializeError(error: unknown): SerializedError {
   if (!(error instanceof Error)) return { type: typeof error };
   return {
     type: error.constructor.name,

@@ -28,7 +28,7 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-export const usageSchema = z.object({
+const usageSchema = z.object({
   ownerId: idSchema,
   /** The UTC month, as YYYY-MM. */
   month: z.string(),

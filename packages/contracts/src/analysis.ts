@@ -57,7 +57,6 @@ const analysisCoverageSchema = z.object({
   segmentCount: z.int(),
   totalSegmentCount: z.int(),
 });
-export type AnalysisCoverage = z.infer<typeof analysisCoverageSchema>;
 
 export const analysisSchema = syncedEntitySchema.extend({
   ownerId: idSchema,

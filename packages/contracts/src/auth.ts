@@ -19,7 +19,7 @@ export const AUTH_ERROR_STATUSES = {
   mail_unavailable: 502,
 } as const;
 
-export const MIN_PASSWORD_LENGTH = 8;
+const MIN_PASSWORD_LENGTH = 8;
 export const EMAIL_CODE_LENGTH = 8;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());

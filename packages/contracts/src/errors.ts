@@ -32,4 +32,3 @@ export const errorResponseSchema = z.object({
     message: z.string(),
   }),
 });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;

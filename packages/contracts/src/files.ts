@@ -16,11 +16,11 @@ export const FILE_ERROR_STATUSES = {
 export const MAX_FILE_SIZE_BYTES = 4 * 1024 ** 3;
 export const MAX_FILE_DURATION_SEC = 10 * 60 * 60;
 export const MAX_TITLE_LENGTH = 120;
-export const MAX_TAG_LENGTH = 40;
+const MAX_TAG_LENGTH = 40;
 /** The length of the audio that `GET /files/{id}/clip` returns. */
 export const CLIP_DURATION_MS = 45_000;
 
-export const fileStatusSchema = z.enum([
+const fileStatusSchema = z.enum([
   'local',
   'uploading',
   'uploaded',

@@ -25,7 +25,6 @@ export type EntityName = keyof z.infer<typeof entityRowsSchema>;
 
 /** Marks the row `id` of `entity` as purged. A file's tombstone also covers the rows of that file. */
 export const tombstoneSchema = syncedEntitySchema.extend({ entity: entityRowsSchema.keyof() });
-export type Tombstone = z.infer<typeof tombstoneSchema>;
 
 export const changeSetSchema = entityRowsSchema
   .extend({ tombstones: z.array(tombstoneSchema) })

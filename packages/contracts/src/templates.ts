@@ -36,7 +36,7 @@ export type FactKind = z.infer<typeof factKindSchema>;
 
 const headingSchema = textSchema.trim().min(1).max(80);
 
-export const templateSectionSchema = z.union([
+const templateSectionSchema = z.union([
   z.object({ heading: headingSchema, question: textSchema.trim().min(1).max(500) }),
   z.object({ heading: headingSchema, factKind: factKindSchema }),
 ]);

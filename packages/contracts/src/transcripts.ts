@@ -18,11 +18,11 @@ export const transcriptSchema = syncedEntitySchema.extend({
 });
 export type Transcript = z.infer<typeof transcriptSchema>;
 
-export const wordSchema = z.object({ text: z.string(), startMs: z.int(), endMs: z.int() });
+const wordSchema = z.object({ text: z.string(), startMs: z.int(), endMs: z.int() });
 export type Word = z.infer<typeof wordSchema>;
 
 /** Text that a later write replaced before its author had seen it. */
-export const segmentConflictSchema = z.object({ id: idSchema, text: z.string() });
+const segmentConflictSchema = z.object({ id: idSchema, text: z.string() });
 export type SegmentConflict = z.infer<typeof segmentConflictSchema>;
 
 export const segmentSchema = syncedEntitySchema.extend({
@@ -50,9 +50,9 @@ export const transcriptResponseSchema = z.object({
 });
 export type TranscriptResponse = z.infer<typeof transcriptResponseSchema>;
 
-export const MAX_SEGMENT_TEXT_LENGTH = 20_000;
+const MAX_SEGMENT_TEXT_LENGTH = 20_000;
 export const MAX_SPEAKER_NAME_LENGTH = 80;
-export const MAX_ASSIGNED_SEGMENT_COUNT = 20_000;
+const MAX_ASSIGNED_SEGMENT_COUNT = 20_000;
 
 export const speakerNameSchema = textSchema.trim().min(1).max(MAX_SPEAKER_NAME_LENGTH);
 export const segmentTextSchema = textSchema.trim().min(1).max(MAX_SEGMENT_TEXT_LENGTH);

@@ -15,7 +15,7 @@ const NOMINAL_BYTES_PER_SEC = 6000;
 
 export type DraftContext = SyncContext & Pick<Sync, 'queue' | 'push'>;
 
-export function listUploadItems(queue: SyncQueue): QueueItem<FileDraft>[] {
+function listUploadItems(queue: SyncQueue): QueueItem<FileDraft>[] {
   return queue.items.getState().filter(item => isItemOf(uploadOperation, item));
 }
 

@@ -3,7 +3,7 @@ import { ERROR_STATUSES } from '@quotepin/contracts';
 import type { AppErrorCode } from '../appError';
 import type { QueueItem } from './queueOperation';
 
-export const MAX_ATTEMPTS = 6;
+const MAX_ATTEMPTS = 6;
 
 const BASE_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;

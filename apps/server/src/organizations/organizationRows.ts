@@ -12,7 +12,7 @@ export function getOrganization(database: Database, orgId: string): Promise<Orga
   return database.select().from(organizations).where(eq(organizations.id, orgId)).then(getOnlyRow);
 }
 
-export async function findOrganizationByDomain(
+async function findOrganizationByDomain(
   database: Database,
   domain: string
 ): Promise<OrganizationRow | undefined> {

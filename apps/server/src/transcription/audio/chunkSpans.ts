@@ -4,7 +4,7 @@ import type { TimeSpan } from '../../db/tables/transcriptionRuns';
 import { FRAME_DURATION_MS, getMeanLevel } from './frameLevels';
 import { getDurationMs, getMidpointMs } from './timeSpans';
 
-export const MAX_CHUNK_DURATION_MS = 30_000;
+const MAX_CHUNK_DURATION_MS = 30_000;
 /** Half of a pause that is longer than the closure of a stop consonant. */
 const PAUSE_RADIUS_MS = 160;
 
