@@ -107,6 +107,15 @@ it('cites the reply, and not the remark that introduces its question', () => {
   expect(findQuotes('Was there a warehouse lease?', transcript)).toEqual(['Twice.']);
 });
 
+it("cites the reply to the interviewer's shorter form of the question", () => {
+  const transcript = [
+    ...INTERVIEW,
+    ['Counsel', 'Who did you report it to?'],
+    ['Ann Lee', 'The foreman.'],
+  ];
+  expect(findQuotes('Who did Ann report the problem to?', transcript)).toEqual(['The foreman.']);
+});
+
 describe('findClosestPassages', () => {
   function findClosestQuotes(prompt) {
     const document = createAnalysisDocument([

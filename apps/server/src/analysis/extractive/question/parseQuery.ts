@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit';
 
 import { isPersonNoun, type Word } from '../lexicon/wordSenses';
 import { isContentWord } from '../text/contentWords';
+import { findQuestionWord } from '../text/detectQuestion';
 import { joinNormalWords, type Token, tokenizeWords } from '../text/tokenizer';
 import { type AnswerType, findAnswerType } from './answerTypes';
 import { findNamedSpeakers } from './findNamedSpeakers';
@@ -24,6 +25,8 @@ export interface Query {
    */
   kind: 'fact' | 'explanation' | 'discussion';
   answerType: AnswerType | undefined;
+  /** The first of `who`, `what`, `how` and the like. */
+  questionWord: string | undefined;
 }
 
 /** Words that refer to the conversation itself, and so are not expected in it. */
@@ -73,6 +76,7 @@ export function parseQuery(prompt: string, allSpeakers: string[]): Query {
     nameStems: nameTokens.map(token => token.stem),
     kind,
     answerType: findAnswerType(normalText),
+    questionWord: findQuestionWord(normalText),
   };
 }
 

@@ -1,5 +1,8 @@
 import { orderBy, sumBy } from 'es-toolkit';
 
+import { isGeneric } from '../lexicon/wordSenses';
+import { getContentWords } from '../text/contentWords';
+import { findQuestionWord } from '../text/detectQuestion';
 import { asksForOtherType, hasAnswerType } from './answerTypes';
 import type { TermMatch } from './matchTerm';
 import type { Query } from './parseQuery';
@@ -20,6 +23,7 @@ const CONTEXT_FACTOR = 0.7;
 const CONTEXT_DECAY_TOKENS = 150;
 /** A term that is spoken elsewhere counts less against a passage than one that is never spoken. */
 const ELSEWHERE_FACTOR = 0.25;
+const MIN_REPLY_COVERAGE = 0.8;
 const OTHER_SPEAKER_FACTOR = 0.6;
 const OTHER_QUESTION_FACTOR = 0.85;
 /** "Now, the October outage." introduces its speaker's question, and seldom answers one. */
@@ -39,7 +43,10 @@ export function rankPassages(
     getStrengthsInContext(match, passages).map(strength => (strength * match.weight) / totalWeight)
   );
   const candidates = passages.map((passage, passageIndex) => {
-    const coverage = sumBy(termScores, scores => scores[passageIndex] ?? 0);
+    const coverage = Math.max(
+      sumBy(termScores, scores => scores[passageIndex] ?? 0),
+      repliesToQuery(passage, query) ? MIN_REPLY_COVERAGE : 0
+    );
     const speakerFactor = matchesSpeakers(passage, query) ? 1 : OTHER_SPEAKER_FACTOR;
     const questionFactor = asksForOtherType(passage, query.answerType) ? OTHER_QUESTION_FACTOR : 1;
     const leadInFactor = isLeadIn(passage, passages[passageIndex + 1]) ? LEAD_IN_FACTOR : 1;
@@ -81,6 +88,17 @@ function matchesSpeakers(passage: Passage, { speakers, nameStems }: Query): bool
     speakers.length === 0 ||
     speakers.includes(passage.speaker) ||
     nameStems.some(stem => passage.stems.includes(stem) || passage.questionStems.includes(stem))
+  );
+}
+
+/** True for the reply to `Who did you report it to?`, given `Who did she report the leak to?` */
+function repliesToQuery({ questionSentences }: Passage, { questionWord, terms }: Query): boolean {
+  const question = questionSentences.at(-1);
+  if (!question || !questionWord || findQuestionWord(question.normalText) !== questionWord)
+    return false;
+  const words = getContentWords([question]);
+  return (
+    !words.every(isGeneric) && words.every(word => terms.some(term => term.stem === word.stem))
   );
 }
 

@@ -12,7 +12,7 @@ export const MAX_CITED_SEGMENTS = 5;
 
 const MIN_ANSWER_SCORE = 0.47;
 /** In a short scope, a weaker match is left to `selectClosestPassages`. */
-const MIN_SHORT_SCOPE_SCORE = 0.65;
+const MIN_SHORT_SCOPE_SCORE = 0.7;
 /** A discussion spreads its words over many passages, so each covers less of the question. */
 const MIN_DISCUSSION_SCORE = 0.25;
 /** A further answer needs this fraction of the best answer's score. */
@@ -24,7 +24,7 @@ const MIN_PARAPHRASE_SCORE = 0.27;
 /** A closest passage is less certain than an answer, so more of them are shown. */
 const MIN_CLOSEST_RELATIVE_SCORE = 0.55;
 /** The sum of the squared strengths of the related words: one synonym, or two looser words. */
-const MIN_PARAPHRASE_EVIDENCE = 0.45;
+const MIN_PARAPHRASE_EVIDENCE = 0.4;
 
 /** Returns the passages that answer `query`, best first, or none when nothing answers it. */
 export function selectPassages(

@@ -5,6 +5,7 @@ const QUESTION_WORD = '(?:who|whom|whose|what|which|when|where|why|how)';
 const AUXILIARY = "(?:do|does|did|is|'s|are|was|were|have|has|had|can|could|will|would|should)";
 const SUBJECT = '(?:i|you|he|she|it|we|they|there|that|this|the|your|any\\w*|mr|mrs|ms)';
 
+const QUESTION_WORD_PATTERN = new RegExp(`\\b${QUESTION_WORD}\\b`);
 const REQUEST_PATTERN = new RegExp(
   `^${LEAD_IN}(?:tell (?:me|us)|(?:walk|talk|take) (?:me|us) through|describe|explain|state your)\\b`
 );
@@ -33,6 +34,10 @@ export function detectQuestion(text: string, normalText: string, tokens: Token[]
     WORD_ORDER_PATTERNS.some(pattern => pattern.test(normalText)) ||
     hasInvertedNounSubject(normalText, tokens)
   );
+}
+
+export function findQuestionWord(normalText: string): string | undefined {
+  return QUESTION_WORD_PATTERN.exec(normalText)?.[0];
 }
 
 /** Detects `did maria sign the lease` and `was his van insured`. */
