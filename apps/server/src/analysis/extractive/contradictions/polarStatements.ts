@@ -49,9 +49,9 @@ function readClauses(sentence: Sentence, turn: Turn): PolarStatement[] {
   return splitClauses(sentence).flatMap(clause => {
     const { negator } = clause;
     const proposition = readProposition(clause, sentence);
+    if (!proposition || (negator && !isDenial(clause, proposition))) return [];
     // "You had the keys." puts a claim to the listener, as a question does.
-    if (!proposition || proposition.subjectPronoun === 'you') return [];
-    if (negator && !isDenial(clause, proposition)) return [];
+    if (!negator && proposition.subjectPronoun === 'you') return [];
     return {
       turn,
       sentence,
