@@ -1,15 +1,17 @@
 import { range } from 'es-toolkit';
 
 import { SAMPLES_PER_MS } from '../../adapters/speech/speechRecognizer';
-import { FRAME_SAMPLE_COUNT, isVoiced } from '../../adapters/speech/voicing';
+import {
+  flagForegroundFrames,
+  FRAME_SAMPLE_COUNT,
+  isVoiced,
+  splitFrames,
+} from '../../adapters/speech/voicing';
 import type { TimeSpan } from '../../db/tables/transcriptionRuns';
 import { COEFFICIENT_COUNT, computeMfcc, type Mfcc } from './mfcc';
 
 /** Overlapping frames would cost time and storage, and add little about the speaker. */
 const FRAME_STEP_MS = 40;
-/** A frame this far below the loud speech of its chunk is background sound. */
-const MAX_LEVEL_BELOW_PEAK_DB = 25;
-const PEAK_PERCENTILE = 0.95;
 /** The encoding stores a word's frame count in one byte. */
 const MAX_WORD_FRAME_COUNT = 255;
 
@@ -18,23 +20,9 @@ interface SpeechFrame {
   mfcc: Mfcc;
 }
 
-function measureLevelDb(frame: Int16Array): number {
-  let energy = 0;
-  for (let index = 0; index < frame.length; index++) energy += (frame[index] ?? 0) ** 2;
-  return 10 * Math.log10(energy);
-}
-
-function flagForegroundFrames(frames: Int16Array[]): boolean[] {
-  const levels = frames.map(measureLevelDb);
-  const sortedLevels = Float64Array.from(levels).sort();
-  const peakLevel = sortedLevels[Math.floor(levels.length * PEAK_PERCENTILE)] ?? 0;
-  return levels.map(level => level > peakLevel - MAX_LEVEL_BELOW_PEAK_DB);
-}
-
 /** Returns the foreground frames in or beside voiced sound. Noise would cluster as a speaker. */
 export function computeSpeechFrames(samples: Int16Array): SpeechFrame[] {
-  const offsets = range(0, samples.length - FRAME_SAMPLE_COUNT + 1, FRAME_STEP_MS * SAMPLES_PER_MS);
-  const frames = offsets.map(offset => samples.subarray(offset, offset + FRAME_SAMPLE_COUNT));
+  const frames = splitFrames(samples, FRAME_STEP_MS);
   const foregroundFlags = flagForegroundFrames(frames);
   const voicedFlags = frames.map((frame, index) => foregroundFlags[index] && isVoiced(frame));
   return frames.flatMap((frame, index) => {
