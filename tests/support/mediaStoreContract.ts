@@ -25,7 +25,7 @@ function hashBytes(bytes: Uint8Array) {
 }
 
 /** Random bytes under a new key. The default size is three parts. */
-function createMedia(store: MediaStore, sizeBytes = PART_SIZE_BYTES * 2 + 100) {
+export function createMedia(store: MediaStore, sizeBytes = PART_SIZE_BYTES * 2 + 100) {
   const file = { ownerId: randomUUID(), id: randomUUID() };
   const key = getOriginalKey(file);
   const bytes = randomBytes(sizeBytes);

@@ -1,47 +1,11 @@
-import type { CreateFileResponse, MediaFile } from '@quotepin/contracts';
-import { getPartCount, getUploadPart } from '@quotepin/core';
-import { difference, omit, range, sumBy } from 'es-toolkit';
+import type { MediaFile } from '@quotepin/contracts';
+import { omit } from 'es-toolkit';
 
 import { postComplete, postFile, putSubtitles } from '../api/fileApi';
 import { AppError } from '../appError';
 import type { FileDraft } from './fileDraft';
 import type { SendContext } from './queueOperation';
-
-async function uploadMissingParts(
-  context: SendContext,
-  localPath: string,
-  upload: CreateFileResponse
-): Promise<void> {
-  const { api, signal, status } = context;
-  const { file, partSizeBytes, receivedPartNumbers } = upload;
-  const layout = { sizeBytes: file.sizeBytes, partSizeBytes };
-  const missingParts = difference(range(1, getPartCount(layout) + 1), receivedPartNumbers).map(
-    partNumber => getUploadPart(layout, partNumber)
-  );
-  let sentBytes = file.sizeBytes - sumBy(missingParts, part => part.sizeBytes);
-
-  function reportProgress(activePartBytes: number): void {
-    const fraction = (sentBytes + activePartBytes) / file.sizeBytes;
-    status.setState(({ uploadProgress }) => ({
-      uploadProgress: { ...uploadProgress, [file.id]: fraction },
-    }));
-  }
-
-  reportProgress(0);
-  for (const { partNumber, offsetBytes, sizeBytes } of missingParts) {
-    await api.uploadRange({
-      path: `/files/${file.id}/parts/${partNumber}`,
-      localPath,
-      offsetBytes,
-      sizeBytes,
-      signal,
-      onProgress: reportProgress,
-    });
-    sentBytes += sizeBytes;
-    reportProgress(0);
-    await context.resetAttempts();
-  }
-}
+import { uploadMissingParts } from './uploadMissingParts';
 
 async function sendDraft(
   context: SendContext,

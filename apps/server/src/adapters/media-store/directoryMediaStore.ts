@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { constants, createReadStream } from 'node:fs';
+import { constants } from 'node:fs';
 import { copyFile, link, mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 import { LoggableError } from '../../logger';
-import { hashStream } from './hashStream';
 import type { MediaStore } from './mediaStore';
-
-const STREAM_OPTIONS = { highWaterMark: 1024 * 1024 };
+import { createPartsHasher } from './partsHasher';
 
 async function createParentDirectory(path: string): Promise<void> {
   await mkdir(dirname(path), { recursive: true, mode: 0o700 });
@@ -46,6 +44,7 @@ async function requireFileSize(path: string, expectedBytes: number): Promise<voi
 export function createDirectoryMediaStore(rootDirectory: string): MediaStore {
   const getPath = (key: string): string => resolve(rootDirectory, key);
   const getPartsPath = (key: string): string => `${getPath(key)}.parts`;
+  const hasher = createPartsHasher();
 
   return {
     async writePart(key, part, body) {
@@ -54,8 +53,9 @@ export function createDirectoryMediaStore(rootDirectory: string): MediaStore {
       const handle = await open(path, constants.O_WRONLY | constants.O_CREAT);
       await pipeline(
         body,
-        handle.createWriteStream({ ...STREAM_OPTIONS, start: part.offsetBytes })
+        handle.createWriteStream({ start: part.offsetBytes, highWaterMark: part.sizeBytes })
       );
+      hasher.addPart(key, path, part);
       // The client never sends an acknowledged part again, so it must survive a power failure.
       await flushToDisk(path);
     },
@@ -70,10 +70,13 @@ export function createDirectoryMediaStore(rootDirectory: string): MediaStore {
         if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
       }
       await requireFileSize(path, layout.sizeBytes);
-      return hashStream(createReadStream(path, STREAM_OPTIONS));
+      return hasher.finishHash(key, path);
     },
 
-    deleteParts: key => rm(getPartsPath(key), { force: true }),
+    async deleteParts(key) {
+      hasher.discardHash(key);
+      await rm(getPartsPath(key), { force: true });
+    },
 
     async writeObject(key, sourcePath) {
       await createParentDirectory(getPath(key));

@@ -9,12 +9,17 @@ import { NoSuchKey } from '@aws-sdk/client-s3';
 import { getPartCount, type UploadLayout } from '@quotepin/core';
 
 import { runInTemporaryDirectory } from '../temporaryDirectory';
-import { hashStream } from './hashStream';
 import type { MediaStore } from './mediaStore';
 import type { S3Bucket } from './s3Bucket';
 
 function getPartsPrefix(key: string): string {
   return `${key}.parts/`;
+}
+
+async function hashStream(stream: Readable): Promise<string> {
+  const hash = createHash('sha256');
+  await pipeline(stream, hash);
+  return hash.digest('hex');
 }
 
 /** Streams the parts into the object `key`, and returns its SHA-256 in hex. */
