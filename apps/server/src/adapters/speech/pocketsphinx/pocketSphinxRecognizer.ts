@@ -1,5 +1,6 @@
 import type { ChildProcess } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { constants, getPriority, setPriority } from 'node:os';
 
 import { attempt, Semaphore } from 'es-toolkit';
 
@@ -13,6 +14,14 @@ export function isPocketSphinxInstalled(settings: PocketSphinxSettings): boolean
   const [loadError] = attempt(loadBinding);
   const modelPaths = Object.values(getModelOptions(settings.POCKETSPHINX_MODEL_DIRECTORY));
   return !loadError && modelPaths.every(path => existsSync(path));
+}
+
+/** The pool fills every core, so it yields to the API and to live streams on the same machine. */
+function startPoolProcess(modelDirectory: string): ChildProcess {
+  const decoderProcess = startDecoderProcess(modelDirectory);
+  const priority = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
+  if (decoderProcess.pid) setPriority(decoderProcess.pid, priority);
+  return decoderProcess;
 }
 
 /** A stream has its own process, because a decoder holds one open utterance. */
@@ -38,7 +47,7 @@ export function createPocketSphinxRecognizer(settings: PocketSphinxSettings): Sp
     signal.throwIfAborted();
     idleProcesses = idleProcesses.filter(idleProcess => idleProcess.connected);
     const decoderProcess =
-      idleProcesses.pop() ?? startDecoderProcess(settings.POCKETSPHINX_MODEL_DIRECTORY);
+      idleProcesses.pop() ?? startPoolProcess(settings.POCKETSPHINX_MODEL_DIRECTORY);
     busyProcesses.add(decoderProcess);
     try {
       const words = await requestWords(decoderProcess, { samples, endsUtterance: true }, signal);
