@@ -21,8 +21,13 @@ export function formatResultText({
       .flatMap(({ heading, claims }) => [...(heading ? [heading] : []), ...formatClaims(claims)])
       .join('\n');
 
+  // An answer has a heading only when it is uncertain, which each of its lines must say.
+  const heading = sections[0]?.heading;
+  const prefix = mode === 'question' && heading ? `(${heading}) ` : '';
   const claims = sections.flatMap(section => section.claims);
   if (mode === 'contradictions' && claims.length === 0)
     return `${NO_SUPPORT_TEXT}. Kinds of conflict checked: ${coverage?.contradictionKinds.join(', ')}.`;
-  return formatClaims(claims).join('\n');
+  return formatClaims(claims)
+    .map(line => prefix + line)
+    .join('\n');
 }

@@ -1,6 +1,6 @@
 import { factKindSchema } from '@quotepin/contracts';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createAnalysisDocument } from '../../../../../tests/support/createAnalysisDocument';
 import { createExtractiveAnalyzer } from './extractiveAnalyzer';
@@ -19,20 +19,20 @@ function runTemplate(document, signal = new AbortController().signal) {
   );
 }
 
-it.each([
+test.each([
   ['en-GB', true],
   ['de', false],
 ])('reports whether it supports %s', (languageTag, expected) => {
   expect(analyzer.supportsLanguage(languageTag)).toBe(expected);
 });
 
-it('returns every section of a template in order, even when it is empty', async () => {
+test('returns every section of a template in order, even when it is empty', async () => {
   expect(await runTemplate(createAnalysisDocument([]))).toEqual(
     SECTIONS.map(({ heading }) => ({ heading, claims: [] }))
   );
 });
 
-it('heads a loose match for a question as the closest passages', async () => {
+test('heads a loose match for a question as the closest passages', async () => {
   const [section] = await analyzer.analyzeDocuments(
     { mode: 'question', prompt: 'Which clinic supplied the medication?' },
     [createAnalysisDocument([['Ann', 'The hospital gave me the pills.']])],
@@ -41,13 +41,13 @@ it('heads a loose match for a question as the closest passages', async () => {
   expect(section.heading).toBe('Closest passages');
 });
 
-it('rejects when the signal is aborted', async () => {
+test('rejects when the signal is aborted', async () => {
   await expect(runTemplate(createAnalysisDocument([]), AbortSignal.abort())).rejects.toThrow(
     'aborted'
   );
 });
 
-it('gives the same result after analyzing other text', async () => {
+test('gives the same result after analyzing other text', async () => {
   const document = createAnalysisDocument([
     ['Ann', "We signed Okoro's lease on March 3rd. Later we painted Okoro's shop."],
   ]);
@@ -56,7 +56,7 @@ it('gives the same result after analyzing other text', async () => {
   expect(await runTemplate(document)).toEqual(expected);
 });
 
-it('quotes only exact substrings of the cited segments', { timeout: 120_000 }, async () => {
+test('quotes only exact substrings of the cited segments', { timeout: 120_000 }, async () => {
   const fragment = fc.oneof(
     fc.constantFrom(
       'We signed the lease',

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import {
   HIGH_VOICE,
@@ -20,12 +20,12 @@ function identifySpeakers(utterances: Int16Array[]) {
   return utterances.map(samples => tracker.identifySpeaker(samples));
 }
 
-it('keeps one index for one voice', () => {
+test('keeps one index for one voice', () => {
   const utterances = synthesizeUtterances(Array(6).fill(MIDDLE_VOICE));
   expect(identifySpeakers(utterances)).toEqual(Array(6).fill(0));
 });
 
-it('gives each voice its own index', () => {
+test('gives each voice its own index', () => {
   const utterances = synthesizeUtterances([
     LOW_VOICE,
     HIGH_VOICE,
@@ -36,7 +36,7 @@ it('gives each voice its own index', () => {
   expect(identifySpeakers(utterances)).toEqual([0, 1, 0, 2, 1]);
 });
 
-it('identifies a known speaker from one word', () => {
+test('identifies a known speaker from one word', () => {
   const utterances = [
     ...synthesizeUtterances([LOW_VOICE, HIGH_VOICE]),
     synthesizeSpeech(LOW_VOICE, 1, 9),
@@ -44,12 +44,12 @@ it('identifies a known speaker from one word', () => {
   expect(identifySpeakers(utterances)).toEqual([0, 1, 0]);
 });
 
-it('identifies a speaker after a monologue that exceeds the history', () => {
+test('identifies a speaker after a monologue that exceeds the history', () => {
   const utterances = synthesizeUtterances([LOW_VOICE, ...Array(16).fill(HIGH_VOICE), LOW_VOICE]);
   expect(identifySpeakers(utterances)).toEqual([0, ...Array(16).fill(1), 0]);
 });
 
-it('returns the previous speaker for an utterance without speech', () => {
+test('returns the previous speaker for an utterance without speech', () => {
   const utterances = [...synthesizeUtterances([LOW_VOICE, HIGH_VOICE]), new Int16Array(100)];
   expect(identifySpeakers(utterances)).toEqual([0, 1, 1]);
 });

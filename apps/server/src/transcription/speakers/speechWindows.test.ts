@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import {
   LOW_VOICE,
@@ -13,7 +13,7 @@ function createWord(startMs: number) {
   return { text: 'word', confidence: 1, startMs, endMs: startMs + WORD_DURATION_MS };
 }
 
-it('samples a long recording at even intervals', () => {
+test('samples a long recording at even intervals', () => {
   const voiceFeatures = extractVoiceFeatures(synthesizeSpeech(LOW_VOICE, 1, 1), [createWord(0)]);
   const chunks = range(3000).map(index => ({ words: [createWord(index * 1000)], voiceFeatures }));
   const wordIndices = sampleWindows(chunks).map(window => window.words[0]?.index);

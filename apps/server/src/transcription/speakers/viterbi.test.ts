@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { findViterbiPath } from './viterbi';
 
@@ -9,10 +9,10 @@ function createSteps(switchPenalty: number) {
   }));
 }
 
-it('switches state when the gain exceeds both penalties', () => {
+test('switches state when the gain exceeds both penalties', () => {
   expect(findViterbiPath(createSteps(2), 2)).toEqual([0, 1, 0]);
 });
 
-it('keeps the state when both penalties exceed the gain', () => {
+test('keeps the state when both penalties exceed the gain', () => {
   expect(findViterbiPath(createSteps(3), 2)).toEqual([0, 0, 0]);
 });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
 import { findContradictions } from './findContradictions';
@@ -25,7 +25,7 @@ function findKinds(firstScript: string, secondScript: string) {
 }
 
 describe('conflicts', () => {
-  it.each([
+  test.each([
     [
       'date',
       'We signed the contract on March 3rd.',
@@ -47,7 +47,7 @@ describe('conflicts', () => {
     expect(findKinds(first, second)).toEqual([kind]);
   });
 
-  it.each([
+  test.each([
     ['date', 'we signed the contract on march third', 'we signed the contract on march tenth'],
     ['time', 'Q: what time did the train leave | nine thirty', 'the train left at ten forty five'],
     [
@@ -60,25 +60,25 @@ describe('conflicts', () => {
     expect(findKinds(first, second)).toEqual([kind]);
   });
 
-  it('takes the event of a bare answer from its question', () => {
+  test('takes the event of a bare answer from its question', () => {
     expect(
       findKinds('Q: How much was the loan? | Forty thousand.', 'The loan was $25,000.')
     ).toEqual(['amount']);
   });
 
-  it('takes the unit of a bare answer from its question', () => {
+  test('takes the unit of a bare answer from its question', () => {
     expect(
       findKinds('Q: How many days did the strike last? | Three.', 'The strike lasted two weeks.')
     ).toEqual(['duration']);
   });
 
-  it('reads a bare no as a denial of its question', () => {
+  test('reads a bare no as a denial of its question', () => {
     expect(findKinds('Q: Did you read the report? | No.', 'Ana read the report.')).toEqual([
       'denial',
     ]);
   });
 
-  it('reads a yes as a statement of the value in its question', () => {
+  test('reads a yes as a statement of the value in its question', () => {
     const [claim] = compareInterviews(
       'Q: You resigned on May 4th, correct? | Yes.',
       'She resigned on June 1st.'
@@ -87,13 +87,13 @@ describe('conflicts', () => {
     expect(claim?.text).toBe('The date differs: Ana confirms “May 4th”, but Ben says “June 1st”.');
   });
 
-  it('matches an event that the speakers describe with synonyms', () => {
+  test('matches an event that the speakers describe with synonyms', () => {
     expect(
       findKinds('We bought the car for $9,000.', 'They purchased the automobile for $14,000.')
     ).toEqual(['amount']);
   });
 
-  it('matches loosely related words in two short files about one matter', () => {
+  test('matches loosely related words in two short files about one matter', () => {
     const opening = 'The flood reached the farm.';
     expect(
       findKinds(
@@ -103,19 +103,19 @@ describe('conflicts', () => {
     ).toEqual(['duration']);
   });
 
-  it('reads "just the one" as a count in reply to "how many"', () => {
+  test('reads "just the one" as a count in reply to "how many"', () => {
     expect(
       findKinds('Q: How many dogs were loose? | Just the one.', 'Three dogs were loose.')
     ).toEqual(['count']);
   });
 
-  it('reads "that would be" as a statement of fact', () => {
+  test('reads "that would be" as a statement of fact', () => {
     expect(
       findKinds('Q: When was the audit? | That would be June 5th.', 'The audit was on May 2nd.')
     ).toEqual(['date']);
   });
 
-  it('does not read the determiner "no" as a correction', () => {
+  test('does not read the determiner "no" as a correction', () => {
     expect(
       findKinds(
         'The leak started on May 6th. We had no heat in June.',
@@ -124,13 +124,13 @@ describe('conflicts', () => {
     ).toEqual(['date']);
   });
 
-  it('reads a short answer that ends at a comma', () => {
+  test('reads a short answer that ends at a comma', () => {
     expect(
       findKinds('Q: Was the generator tested? | It was, we ran it.', 'Nobody tested the generator.')
     ).toEqual(['denial']);
   });
 
-  it('finds a denial whose question has details that the affirmation lacks', () => {
+  test('finds a denial whose question has details that the affirmation lacks', () => {
     expect(
       findKinds(
         'Q: Did the agency send you a flood warning? | No.',
@@ -139,7 +139,7 @@ describe('conflicts', () => {
     ).toEqual(['denial']);
   });
 
-  it('gives a bare correction the unit of the value that it replaces', () => {
+  test('gives a bare correction the unit of the value that it replaces', () => {
     const [claim] = compareInterviews(
       'The repair took two weeks. No, three.',
       'The repair took two weeks.'
@@ -148,7 +148,7 @@ describe('conflicts', () => {
     expect(claim?.text).toBe('The duration differs: Ana says “three”, but Ben says “two weeks”.');
   });
 
-  it('compares the corrected value of a speaker who corrects themself', () => {
+  test('compares the corrected value of a speaker who corrects themself', () => {
     const claims = compareInterviews('The fine was $200. No, sorry, $300.', 'The fine was $200.');
 
     expect(claims.map(claim => claim.text)).toEqual([
@@ -156,7 +156,7 @@ describe('conflicts', () => {
     ]);
   });
 
-  it('reports a speaker against each of two others who agree', () => {
+  test('reports a speaker against each of two others who agree', () => {
     const documents = ['May 4th', 'May 4th', 'May 20th'].map(date =>
       createInterview('Ana', `The fire started on ${date}.`)
     );
@@ -164,7 +164,7 @@ describe('conflicts', () => {
     expect(findContradictions(documents)).toHaveLength(2);
   });
 
-  it('finds the one conflict among many statements that agree', () => {
+  test('finds the one conflict among many statements that agree', () => {
     const script = Array(300).fill('The meeting started on April 2nd.').join(' | ');
 
     const claims = compareInterviews(
@@ -179,7 +179,7 @@ describe('conflicts', () => {
 });
 
 describe('statements that do not conflict', () => {
-  it.each([
+  test.each([
     [
       'one amount in digits and words',
       'The deposit was $5,000.',
@@ -284,7 +284,7 @@ describe('statements that do not conflict', () => {
     expect(compareInterviews(first, second)).toEqual([]);
   });
 
-  it("accepts today's value in recordings of different days", () => {
+  test("accepts today's value in recordings of different days", () => {
     const claims = findContradictions([
       createAnalysisDocument([['Ana', 'Your weight today is 80 kilos.']], {
         recordedAt: '2026-01-05T09:00:00Z',
@@ -297,7 +297,7 @@ describe('statements that do not conflict', () => {
     expect(claims).toEqual([]);
   });
 
-  it('does not compare statements within one file', () => {
+  test('does not compare statements within one file', () => {
     expect(compareInterviews('The fine was $200. | The fine was $900.', 'Good morning.')).toEqual(
       []
     );
@@ -315,7 +315,7 @@ describe('claims', () => {
     };
   }
 
-  it('quotes the sentence of each statement', () => {
+  test('quotes the sentence of each statement', () => {
     const documents = [
       createInterview('Ana', 'Good morning. The fine was $200.'),
       createInterview('Ben', 'The fine was $900. I paid it.'),
@@ -327,7 +327,7 @@ describe('claims', () => {
     ]);
   });
 
-  it('quotes the subtitle cue that holds the value', () => {
+  test('quotes the subtitle cue that holds the value', () => {
     const [claim] = compareInterviews(
       'We signed the lease | on March 3rd, | as agreed.',
       'We signed the lease on May 9th.'
@@ -336,7 +336,7 @@ describe('claims', () => {
     expect(claim?.references[0]?.quote).toBe('on March 3rd,');
   });
 
-  it('quotes only the relevant part of a very long cue without punctuation', () => {
+  test('quotes only the relevant part of a very long cue without punctuation', () => {
     const [claim] = compareInterviews(
       `${'and so on '.repeat(400)}the fine was two hundred dollars`,
       'the fine was nine hundred dollars'
@@ -345,7 +345,7 @@ describe('claims', () => {
     expect(claim?.references[0]?.quote).toBe('the fine was two hundred dollars');
   });
 
-  it('reports a repeated value once', () => {
+  test('reports a repeated value once', () => {
     expect(
       findKinds(
         'The fine was $200. | Q: Again? | The fine was two hundred dollars.',
@@ -354,7 +354,7 @@ describe('claims', () => {
     ).toEqual(['amount']);
   });
 
-  it('names the files when both statements have one speaker', () => {
+  test('names the files when both statements have one speaker', () => {
     const [claim] = findContradictions([
       createAnalysisDocument([['Ana', 'I never signed the lease.']], { title: 'Deposition' }),
       createAnalysisDocument([['Ana', 'I signed the lease.']], { title: 'Call' }),
@@ -363,7 +363,7 @@ describe('claims', () => {
     expect(claim?.text).toBe('Ana (Deposition) denies what Ana (Call) says.');
   });
 
-  it.each([
+  test.each([
     ['fifteen', true],
     ['deposit', false],
   ])('with low confidence in "%s", sets hasLowConfidence to %s', (word, expected) => {
@@ -375,7 +375,7 @@ describe('claims', () => {
     expect(claim?.contradiction?.hasLowConfidence).toBe(expected);
   });
 
-  it('lists the conflict with the most shared words first', () => {
+  test('lists the conflict with the most shared words first', () => {
     const kinds = findKinds(
       'The deposit was $200. | Q: What else? | The warehouse sprinkler inspection was on March 3rd.',
       'The deposit was $900. | Q: What else? | The warehouse sprinkler inspection was on May 9th.'
@@ -384,7 +384,7 @@ describe('claims', () => {
     expect(kinds).toEqual(['date', 'amount']);
   });
 
-  it('always cites an exact substring of a segment in each of two files', () => {
+  test('always cites an exact substring of a segment in each of two files', () => {
     const phrase = fc.constantFrom(
       'we paid the rent',
       'we never paid the rent',

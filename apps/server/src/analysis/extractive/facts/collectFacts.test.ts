@@ -1,5 +1,5 @@
 import { factKindSchema } from '@quotepin/contracts';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
 import { createExcerpts } from '../excerpts/excerpt';
@@ -17,7 +17,7 @@ function findQuotes(factKind, ...texts) {
   );
 }
 
-it.each([
+test.each([
   ['figures', 'The deposit was five thousand dollars.', 'The blue one was parked outside.'],
   ['people', 'The keys went to Renny Salcedo.', "I'm flying to Paris on Monday."],
   ['people', 'We hired Mill Road Bakery.', 'The van stopped on Canal Street.'],
@@ -38,22 +38,22 @@ it.each([
   expect(findQuotes(factKind, expected, lookalike)).toEqual([expected]);
 });
 
-it.each(factKindSchema.options)('finds no %s in small talk', factKind => {
+test.each(factKindSchema.options)('finds no %s in small talk', factKind => {
   expect(findQuotes(factKind, 'Okay.', 'Yeah, thanks.')).toEqual([]);
 });
 
-it('lists a "No" as a denial of its question', () => {
+test('lists a "No" as a denial of its question', () => {
   expect(findQuotes('denials', 'Did you open the safe?', 'No.')).toEqual(['No.']);
 });
 
-it('lists only recurring phrases as topics', () => {
+test('lists only recurring phrases as topics', () => {
   expect(
     findQuotes('topics', 'The boiler is leaking.', 'The boiler is old.', 'The gate is open.')
   ).toEqual([expect.stringContaining('boiler')]);
 });
 
 describe('chronology', () => {
-  it.each([
+  test.each([
     ['stated years', 'We opened in 2019.', 'We closed on June 9, 2021.'],
     ['a past date before a future one', 'We signed on November 2nd.', 'We will move on June 9th.'],
     ['past dates across a new year', 'I was hired on October 1st.', 'I fell on March 3rd.'],
@@ -66,16 +66,16 @@ describe('chronology', () => {
     expect(findQuotes('chronology', later, earlier)).toEqual([earlier, later]);
   });
 
-  it("keeps the order of an account that spans the recording's month", () => {
+  test("keeps the order of an account that spans the recording's month", () => {
     const account = ['We signed on March 3rd.', 'The chillers arrived on June 9th.'];
     expect(findQuotes('chronology', ...account)).toEqual(account);
   });
 
-  it('includes a date that the witness confirms', () => {
+  test('includes a date that the witness confirms', () => {
     expect(findQuotes('chronology', 'You signed on March 3rd?', 'Yes.')).toEqual(['Yes.']);
   });
 
-  it('leaves out a date that the witness rejects', () => {
+  test('leaves out a date that the witness rejects', () => {
     expect(findQuotes('chronology', 'You signed on March 3rd?', 'No.')).toEqual([]);
   });
 });

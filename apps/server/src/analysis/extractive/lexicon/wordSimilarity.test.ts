@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { getStem } from '../text/tokenizer';
 import { findSenses } from './wordNet';
@@ -13,22 +13,22 @@ function measureNouns(...lemmas) {
   return measureSimilarity(queryWord, spokenWord);
 }
 
-it('scores a synonym as 1', () => {
+test('scores a synonym as 1', () => {
   expect(measureNouns('attorney', 'lawyer')).toBe(1);
 });
 
-it('accepts a more specific word', () => {
+test('accepts a more specific word', () => {
   expect(measureNouns('parent', 'father')).toBeGreaterThan(0.8);
 });
 
-it('scores an unrelated word as 0', () => {
+test('scores an unrelated word as 0', () => {
   expect(measureNouns('attorney', 'boiler')).toBe(0);
 });
 
-it.each(["'hood", 'zyrian'])('finds "%s", at an end of the WordNet index', lemma => {
+test.each(["'hood", 'zyrian'])('finds "%s", at an end of the WordNet index', lemma => {
   expect(findSenses(lemma)).toHaveLength(1);
 });
 
-it.each(['', '!', 'zzzz', '東京'])('finds no sense of "%s"', lemma => {
+test.each(['', '!', 'zzzz', '東京'])('finds no sense of "%s"', lemma => {
   expect(findSenses(lemma)).toEqual([]);
 });

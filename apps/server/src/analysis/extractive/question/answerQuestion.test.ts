@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
 import { splitTurns } from '../text/turns';
@@ -25,27 +25,27 @@ function findQuotes(prompt, ...transcripts) {
   );
 }
 
-it('cites only the reply to the matching question', () => {
+test('cites only the reply to the matching question', () => {
   expect(findQuotes('When was the contract signed?', INTERVIEW)).toEqual(['March 3rd.']);
 });
 
-it('shows a short answer with its question', () => {
+test('shows a short answer with its question', () => {
   const [claim] = findClaims('When was the contract signed?', INTERVIEW);
   expect(claim.text).toBe('Ann Lee: March 3rd. (asked “When was the contract signed?”)');
 });
 
-it('matches a paraphrase', () => {
+test('matches a paraphrase', () => {
   expect(findQuotes('When did her parent die?', INTERVIEW)).toEqual(['In 2019.']);
 });
 
-it.each(['Was the warehouse insured?', 'How much did the contract cost?', 'When?', '?!'])(
+test.each(['Was the warehouse insured?', 'How much did the contract cost?', 'When?', '?!'])(
   'declines "%s"',
   prompt => {
     expect(findClaims(prompt, INTERVIEW)).toEqual([]);
   }
 );
 
-it('answers from a transcript without punctuation', () => {
+test('answers from a transcript without punctuation', () => {
   const transcript = [
     ['Speaker 1', 'when was the contract signed'],
     ['Speaker 2', 'march third'],
@@ -55,7 +55,7 @@ it('answers from a transcript without punctuation', () => {
   expect(findQuotes('When was the contract signed?', transcript)).toEqual(['march third']);
 });
 
-it('cites the answer in each file', () => {
+test('cites the answer in each file', () => {
   const otherInterview = [['Tom Lee', 'We signed the contract on March 17th.']];
   expect(findQuotes('When was the contract signed?', INTERVIEW, otherInterview)).toEqual([
     'March 3rd.',
@@ -63,14 +63,14 @@ it('cites the answer in each file', () => {
   ]);
 });
 
-it('prefers the speaker that the question names', () => {
+test('prefers the speaker that the question names', () => {
   const otherInterview = [['Tom Lee', 'I signed the contract on March 17th.']];
   expect(findQuotes('When did Tom Lee sign the contract?', INTERVIEW, otherInterview)).toEqual([
     'I signed the contract on March 17th.',
   ]);
 });
 
-it('adds the correction of an answer that the speaker withdrew', () => {
+test('adds the correction of an answer that the speaker withdrew', () => {
   const transcript = [
     ['Counsel', 'How many pallets were delivered?'],
     ['Ann', 'Six pallets.'],
@@ -83,7 +83,7 @@ it('adds the correction of an answer that the speaker withdrew', () => {
   ]);
 });
 
-it('cites at most five segments', () => {
+test('cites at most five segments', () => {
   const transcripts = Array(8).fill([
     ['Ann', 'The contract was signed'],
     ['Ann', 'on March 3rd.'],
@@ -91,7 +91,7 @@ it('cites at most five segments', () => {
   expect(findQuotes('When was the contract signed?', ...transcripts)).toHaveLength(4);
 });
 
-it("answers a question without a subject with the named speaker's main points", () => {
+test("answers a question without a subject with the named speaker's main points", () => {
   const transcript = [
     ['Ann', 'The boiler failed in December.'],
     ['Bob', 'The plumber replaced the valve.'],
@@ -99,7 +99,7 @@ it("answers a question without a subject with the named speaker's main points", 
   expect(findQuotes('What did Bob say?', transcript)).toEqual(['The plumber replaced the valve.']);
 });
 
-it('cites the reply, and not the remark that introduces its question', () => {
+test('cites the reply, and not the remark that introduces its question', () => {
   const transcript = [
     ['Counsel', 'Now, the warehouse lease. Was it renewed?'],
     ['Ann', 'Twice.'],
@@ -107,7 +107,7 @@ it('cites the reply, and not the remark that introduces its question', () => {
   expect(findQuotes('Was there a warehouse lease?', transcript)).toEqual(['Twice.']);
 });
 
-it("cites the reply to the interviewer's shorter form of the question", () => {
+test("cites the reply to the interviewer's shorter form of the question", () => {
   const transcript = [
     ...INTERVIEW,
     ['Counsel', 'Who did you report it to?'],
@@ -127,17 +127,17 @@ describe('findClosestPassages', () => {
     return claims.map(claim => claim.references[0].quote);
   }
 
-  it('ranks a passage with loosely related words first', () => {
+  test('ranks a passage with loosely related words first', () => {
     expect(findClosestQuotes('Which clinic supplied the medication?')[0]).toBe(
       'The nurse at the hospital.'
     );
   });
 
-  it('finds none for an unstated detail of a spoken subject', () => {
+  test('finds none for an unstated detail of a spoken subject', () => {
     expect(findClosestQuotes('Was the contract translated?')).toEqual([]);
   });
 
-  it('finds none for an unrelated subject', () => {
+  test('finds none for an unrelated subject', () => {
     expect(findClosestQuotes('Did the volcano erupt?')).toEqual([]);
   });
 });
@@ -156,12 +156,27 @@ describe('in a long meeting', () => {
   ];
   const meeting = [...otherTurns, ...budgetTurns, ...otherTurns];
 
-  it('cites only the discussion of the topic', () => {
+  test('cites only the discussion of the topic', () => {
     const quotes = findQuotes('What was said about the budget?', meeting);
     expect(quotes.sort()).toEqual(budgetTurns.map(([, text]) => text).sort());
   });
 
-  it('declines a topic that was not discussed', () => {
+  test('declines a topic that was not discussed', () => {
     expect(findClaims('What was said about the volcano?', meeting)).toEqual([]);
   });
+});
+
+test('quotes a repeated sentence once', () => {
+  const transcript = Array(3).fill(['Ann', 'We signed the contract in March.']);
+  expect(findQuotes('When was the contract signed?', transcript)).toEqual([
+    'We signed the contract in March.',
+  ]);
+});
+
+test('separates the sentences of an unpunctuated answer', () => {
+  const [claim] = findClaims('When was the contract signed?', [
+    ['Ann', 'we signed the contract on the third of march'],
+    ['Ann', 'it was raining'],
+  ]);
+  expect(claim.text).toBe('Ann: We signed the contract on the third of march. It was raining');
 });

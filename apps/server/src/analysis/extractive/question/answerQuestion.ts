@@ -1,4 +1,4 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { maxBy, sumBy, takeWhile } from 'es-toolkit';
 
 import type { Claim } from '../../../adapters/analyzer/transcriptAnalyzer';
 import { addCorrections } from '../addCorrections';
@@ -74,12 +74,13 @@ function createAnswer(passage: Passage, { answerType }: Query, matches: TermMatc
   return createClaim(sentences, needsQuestion ? question : []);
 }
 
-/** Takes the first sentences that fit both limits, and at least one. */
+/** Takes the first sentences that fit both limits and repeat none, and at least one. */
 function takeAnswerSentences(sentences: Sentence[]): Sentence[] {
   const segmentIds = new Set<string>();
-  return sentences.slice(0, MAX_ANSWER_SENTENCES).filter((sentence, index) => {
+  return takeWhile(sentences.slice(0, MAX_ANSWER_SENTENCES), (sentence, index) => {
     for (const { segment } of sentence.parts) segmentIds.add(segment.id);
-    return index === 0 || segmentIds.size <= MAX_CITED_SEGMENTS;
+    const isRepeat = sentence.normalText === sentences[index - 1]?.normalText;
+    return index === 0 || (segmentIds.size <= MAX_CITED_SEGMENTS && !isRepeat);
   });
 }
 

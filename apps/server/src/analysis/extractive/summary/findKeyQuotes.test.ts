@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
 import { createExcerpts } from '../excerpts/excerpt';
@@ -9,7 +9,7 @@ function findClaims(text) {
   return findKeyQuotes(createExcerpts(splitTurns(createAnalysisDocument([['Ann', text]]))));
 }
 
-it('drops fillers from the text and keeps them in the quote', () => {
+test('drops fillers from the text and keeps them in the quote', () => {
   expect(findClaims('The landlord, um, ignored every letter we sent.')).toMatchObject([
     {
       text: 'Ann: The landlord ignored every letter we sent.',
@@ -18,7 +18,7 @@ it('drops fillers from the text and keeps them in the quote', () => {
   ]);
 });
 
-it.each([
+test.each([
   ['a question', 'Did the landlord ignore every letter you sent?'],
   ['a fragment', 'Two years, parts and labor, on the whole unit.'],
   ['an unexplained pronoun', 'He gave them the keys to the basement.'],

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
 import { createExcerpts } from '../excerpts/excerpt';
@@ -16,21 +16,21 @@ function createSummary(...documents) {
   return summarizeDocuments(createExcerpts(documents.flatMap(splitTurns)));
 }
 
-it('covers each topic once, in order', () => {
+test('covers each topic once, in order', () => {
   expect(createSummary(MEETING).map(({ claims }) => claims.map(claim => claim.text))).toEqual([
     [BOILER_TURN.join(': ')],
     [BUDGET_TURN.join(': ')],
   ]);
 });
 
-it('heads each topic with its own nouns', () => {
+test('heads each topic with its own nouns', () => {
   expect(createSummary(MEETING).map(section => section.heading)).toEqual([
     expect.stringMatching(/boiler/i),
     expect.stringMatching(/budget/i),
   ]);
 });
 
-it('leaves out fillers and questions', () => {
+test('leaves out fillers and questions', () => {
   const document = createAnalysisDocument([
     ['Bob', 'Um, yeah, okay.'],
     BOILER_TURN,
@@ -41,7 +41,7 @@ it('leaves out fillers and questions', () => {
   ]);
 });
 
-it('names the file in each heading when there are several', () => {
+test('names the file in each heading when there are several', () => {
   const sections = createSummary(
     createAnalysisDocument([BOILER_TURN], { title: 'Tenant' }),
     createAnalysisDocument([BUDGET_TURN], { title: 'Council' })

@@ -29,6 +29,12 @@ export function createReferences(sentences: Sentence[]): ClaimReference[] {
     });
 }
 
+/** Adds a period between the sentences of a transcript that has no punctuation. */
 function joinTexts(sentences: Sentence[]): string {
-  return sentences.map(sentence => removeDisfluencies(sentence.text)).join(' ');
+  return sentences
+    .map(sentence => removeDisfluencies(sentence.text))
+    .map((text, index) =>
+      index < sentences.length - 1 ? text.replace(/[\p{L}\p{N}]$/u, '$&.') : text
+    )
+    .join(' ');
 }

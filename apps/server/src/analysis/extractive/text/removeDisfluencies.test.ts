@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { removeDisfluencies } from './removeDisfluencies';
 
-it.each([
+test.each([
   ['Um, we signed the, uh, lease.', 'We signed the lease.'],
   ['I I took the the van.', 'I took the van.'],
   ['Well, it\nrained .', 'It rained.'],
@@ -10,7 +10,7 @@ it.each([
   expect(removeDisfluencies(text)).toBe(expected);
 });
 
-it.each([
+test.each([
   'Uh-huh.',
   'Uh-uh, not me.',
   'Uh huh.',

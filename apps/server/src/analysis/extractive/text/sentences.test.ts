@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
 import { splitSentences } from './sentences';
@@ -7,23 +7,23 @@ function splitTexts(...texts) {
   return splitSentences(createAnalysisDocument(texts.map(text => ['Ann', text])));
 }
 
-it('keeps the exact part of each cue that a sentence spans', () => {
+test('keeps the exact part of each cue that a sentence spans', () => {
   const [, sentence] = splitTexts('Yes. We signed  the', 'lease in May. Then we left.');
   expect(sentence.parts.map(part => part.quote)).toEqual(['We signed  the', 'lease in May.']);
 });
 
-it('reads each segment as a sentence when the transcript has no punctuation', () => {
+test('reads each segment as a sentence when the transcript has no punctuation', () => {
   expect(splitTexts('we signed the lease', 'then we left')).toHaveLength(2);
 });
 
-it('ends a sentence at "no."', () => {
+test('ends a sentence at "no."', () => {
   expect(splitTexts('I said no. He left.').map(({ text }) => text)).toEqual([
     'I said no.',
     'He left.',
   ]);
 });
 
-it.each([
+test.each([
   ["I'm sure.", 'i am sure'],
   ['I’m sure.', 'i am sure'],
   ['We didn’t sign.', 'we did not sign'],
@@ -31,11 +31,11 @@ it.each([
   expect(splitTexts(text)[0].normalText).toBe(expected);
 });
 
-it('gives a possessive before punctuation the stem of the name', () => {
+test('gives a possessive before punctuation the stem of the name', () => {
   expect(splitTexts("The van was Okoro's.")[0].tokens.map(token => token.stem)).toContain('okoro');
 });
 
-it.each([
+test.each([
   ['You signed it?', true],
   ['Tell me about the lease.', true],
   ['when was the lease signed', true],

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
 import { splitTurns } from './turns';
@@ -7,7 +7,7 @@ function getQuestionTexts(document) {
   return splitTurns(document).map(turn => turn.questionSentences.map(({ text }) => text));
 }
 
-it('joins consecutive segments of one speaker into one turn', () => {
+test('joins consecutive segments of one speaker into one turn', () => {
   const document = createAnalysisDocument([
     ['Ann', 'We met.'],
     ['Ann', 'We signed.'],
@@ -16,7 +16,7 @@ it('joins consecutive segments of one speaker into one turn', () => {
   expect(splitTurns(document).map(turn => turn.sentences.length)).toEqual([2, 1]);
 });
 
-it('gives a question to the witness, not to the objection before the reply', () => {
+test('gives a question to the witness, not to the objection before the reply', () => {
   const document = createAnalysisDocument([
     ['Counsel', 'Who paid?'],
     ['Opponent', 'Objection to form.'],
@@ -25,12 +25,12 @@ it('gives a question to the witness, not to the objection before the reply', () 
   expect(getQuestionTexts(document)).toEqual([[], [], ['Who paid?']]);
 });
 
-it('pairs a question with its reply in a transcript without speaker labels', () => {
+test('pairs a question with its reply in a transcript without speaker labels', () => {
   const document = createAnalysisDocument([['Speaker 1', 'Who paid? My sister did.']]);
   expect(getQuestionTexts(document)).toEqual([[], ['Who paid?']]);
 });
 
-it('does not pair a question with a turn that follows removed segments', () => {
+test('does not pair a question with a turn that follows removed segments', () => {
   const document = createAnalysisDocument([
     ['Counsel', 'Who paid?'],
     ['Ann', 'My sister.'],

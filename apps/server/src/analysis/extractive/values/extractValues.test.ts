@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createAnalysisDocument } from '../../../../../../tests/support/createAnalysisDocument';
 import { splitSentences } from '../text/sentences';
@@ -12,7 +12,7 @@ function extractFromText(text: string, expectedKind?: ValueKind) {
 }
 
 describe('extractValues', () => {
-  it.each([
+  test.each([
     ['It cost $5,000.', 5000, 'dollar'],
     ['it cost five thousand dollars', 5000, 'dollar'],
     ['A hundred and eighty grand, all in.', 180_000, 'dollar'],
@@ -32,7 +32,7 @@ describe('extractValues', () => {
     expect(extractFromText(text)).toMatchObject([{ kind: 'amount', magnitude, unit }]);
   });
 
-  it.each([
+  test.each([
     ['It took half an hour.', 30],
     ['It took an hour and a half.', 90],
     ['it took two and a half hours', 150],
@@ -46,7 +46,7 @@ describe('extractValues', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['We left at 9:05.', 9, 5],
     ['we left at nine oh five', 9, 5],
     ['we left at nine thirty p m', 21, 30],
@@ -64,7 +64,7 @@ describe('extractValues', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['March third, I think.', { month: 3, day: 3 }],
     ['That was the 17th of March.', { month: 3, day: 17 }],
     ['on june the twenty first twenty twenty four', { year: 2024, month: 6, day: 21 }],
@@ -78,7 +78,7 @@ describe('extractValues', () => {
     expect(extractFromText(text)).toMatchObject([{ kind: 'date', ...components }]);
   });
 
-  it.each([
+  test.each([
     ['I saw a dozen delivery trucks.', 12, 'truck'],
     ['I called twice.', 2, 'time'],
     ['Five of them.', 5, null],
@@ -86,7 +86,7 @@ describe('extractValues', () => {
     expect(extractFromText(text)).toMatchObject([{ kind: 'count', magnitude, unit }]);
   });
 
-  it.each([
+  test.each([
     ['Roughly three hundred bins.', 'approximate'],
     ['Ten minutes or so.', 'approximate'],
     ['Five or six people.', 'approximate'],
@@ -98,7 +98,7 @@ describe('extractValues', () => {
     expect(extractFromText(text)).toMatchObject([{ hedge }]);
   });
 
-  it.each([
+  test.each([
     'No one saw the blue one.',
     'This is Exhibit 4.',
     'You may march on.',
@@ -109,34 +109,34 @@ describe('extractValues', () => {
     expect(extractFromText(text)).toEqual([]);
   });
 
-  it('reads a bare number as an hour when a time is expected', () => {
+  test('reads a bare number as an hour when a time is expected', () => {
     expect(extractFromText('About nine.', 'time')).toMatchObject([{ minuteOfDay: 540 }]);
   });
 
-  it('reads the period of a rate as part of its amount', () => {
+  test('reads the period of a rate as part of its amount', () => {
     expect(extractFromText('Rent is $900 a month.')).toMatchObject([{ ratePeriod: 'month' }]);
   });
 
-  it('does not read the period of a counted rate as a duration', () => {
+  test('does not read the period of a counted rate as a duration', () => {
     expect(extractFromText('Fourteen beers a week.')).toMatchObject([
       { unit: 'beer', ratePeriod: 'week' },
     ]);
   });
 
-  it('takes the precision from the last significant digit', () => {
+  test('takes the precision from the last significant digit', () => {
     const values = extractFromText('We ordered three hundred bins and got 304 bins.');
 
     expect(values.map(value => value.precision)).toEqual([100, 1]);
   });
 
-  it('returns the range of the words as they were spoken', () => {
+  test('returns the range of the words as they were spoken', () => {
     expect(extractFromText('İpek paid two hundred dollars on March third.')).toMatchObject([
       { start: 10, end: 29, text: 'two hundred dollars' },
       { text: 'March third' },
     ]);
   });
 
-  it('returns finite numbers for any sequence of value words', () => {
+  test('returns finite numbers for any sequence of value words', () => {
     const words =
       'a and half quarter point oh one twenty third hundred thousand grand $ 0 12 3.5 to of past the may june noon pm hours kilos ml feet square nights ago';
     const wordArbitrary = fc.constantFrom(...words.split(' '));
