@@ -7,7 +7,7 @@ import { deleteOwnedRow } from '../http/ownedRows';
 import { listCitations, updateAnalysis } from './analysisRows';
 import { formatResultText } from './formatResultText';
 
-/** Keeps only the claims that rest wholly on other files. A heading that an analyzer wrote goes too. */
+/** Keeps only the claims that rest wholly on other files. A summary's headings quote the files, so they go too. */
 async function removeFileFromResult(
   transaction: OwnerTransaction,
   analysis: AnalysisRow,
@@ -19,7 +19,7 @@ async function removeFileFromResult(
     .map(citation => citation.marker);
   const sections = analysis.sections
     .map(({ heading, claims }) => ({
-      heading: analysis.mode === 'template' ? heading : null,
+      heading: analysis.mode === 'summary' ? null : heading,
       claims: claims.filter(
         ({ markers }) =>
           markers.length > 0 && !markers.some(marker => purgedMarkers.includes(marker))
