@@ -1,4 +1,4 @@
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import {
   createPocketSphinxRecognizer,
@@ -50,6 +50,16 @@ describe.skipIf(!isPocketSphinxInstalled(settings))(
       const longSamples = await createFilteredSamples('[0]aloop=loop=10:size=40000');
       await expect(recognizeWords(longSamples, AbortSignal.timeout(20))).rejects.toThrow();
       expect(joinWords(await recognizeWords(policeSamples))).toBe(POLICE_TEXT);
+    });
+
+    test('a stream continues after a short utterance that arrived whole', async () => {
+      const controller = new AbortController();
+      onTestFinished(() => controller.abort());
+      const stream = recognizer.createRecognitionStream({ signal: controller.signal });
+      await stream.finishUtterance(policeSamples.slice(0, 3200));
+      for (let offset = 0; offset < contractSamples.length; offset += 4800)
+        await stream.continueUtterance(contractSamples.slice(offset, offset + 4800));
+      expect(joinWords(await stream.finishUtterance(new Int16Array()))).toContain('contract');
     });
 
     test('a request fails when its process exits', async () => {

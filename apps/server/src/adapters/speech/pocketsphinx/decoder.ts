@@ -28,9 +28,12 @@ export interface Decoder {
 }
 
 export interface DecoderRequest {
-  /** Continues the open utterance, or starts one. */
+  /**
+   * `whole` is normalized over all its samples, which lowers the error rate. A decoder that streams
+   * must never get one: the library would keep that utterance's buffer size, and abort later.
+   */
+  kind: 'whole' | 'continue' | 'finish';
   samples: Int16Array;
-  endsUtterance: boolean;
 }
 
 export function getModelOptions(modelDirectory: string): Record<string, string> {
@@ -83,11 +86,9 @@ function readWords({ binding, pointer }: Decoder): RecognizedWord[] {
 /** Returns all the words of the utterance so far. */
 export function decodeSamples(
   decoder: Decoder,
-  { samples, endsUtterance }: DecoderRequest
+  { kind, samples }: DecoderRequest
 ): RecognizedWord[] {
   const { binding, pointer } = decoder;
-  // The library normalizes a full utterance over all its samples, which lowers the error rate.
-  const isFullUtterance = endsUtterance && !decoder.hasOpenUtterance;
   if (!decoder.hasOpenUtterance) {
     // A new stream resets the frame counter and the noise estimate of the previous utterance.
     checkStatus('ps_start_stream', binding.ps_start_stream(pointer));
@@ -95,10 +96,10 @@ export function decodeSamples(
   }
   checkStatus(
     'ps_process_raw',
-    binding.ps_process_raw(pointer, samples, samples.length, 0, isFullUtterance ? 1 : 0)
+    binding.ps_process_raw(pointer, samples, samples.length, 0, kind === 'whole' ? 1 : 0)
   );
-  if (endsUtterance) checkStatus('ps_end_utt', binding.ps_end_utt(pointer));
-  decoder.hasOpenUtterance = !endsUtterance;
+  decoder.hasOpenUtterance = kind === 'continue';
+  if (!decoder.hasOpenUtterance) checkStatus('ps_end_utt', binding.ps_end_utt(pointer));
   const words = readWords(decoder);
-  return isFullUtterance ? removeNoiseWords(words, samples) : words;
+  return kind === 'whole' ? removeNoiseWords(words, samples) : words;
 }

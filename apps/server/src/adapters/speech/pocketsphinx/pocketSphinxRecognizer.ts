@@ -31,9 +31,8 @@ function createDecoderStream(modelDirectory: string, signal: AbortSignal): Recog
   signal.addEventListener('abort', () => decoderProcess.kill());
   return {
     continueUtterance: samples =>
-      requestWords(decoderProcess, { samples, endsUtterance: false }, signal),
-    finishUtterance: samples =>
-      requestWords(decoderProcess, { samples, endsUtterance: true }, signal),
+      requestWords(decoderProcess, { kind: 'continue', samples }, signal),
+    finishUtterance: samples => requestWords(decoderProcess, { kind: 'finish', samples }, signal),
   };
 }
 
@@ -50,7 +49,7 @@ export function createPocketSphinxRecognizer(settings: PocketSphinxSettings): Sp
       idleProcesses.pop() ?? startPoolProcess(settings.POCKETSPHINX_MODEL_DIRECTORY);
     busyProcesses.add(decoderProcess);
     try {
-      const words = await requestWords(decoderProcess, { samples, endsUtterance: true }, signal);
+      const words = await requestWords(decoderProcess, { kind: 'whole', samples }, signal);
       idleProcesses.push(decoderProcess);
       return words;
     } catch (error) {
