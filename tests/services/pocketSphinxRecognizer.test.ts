@@ -59,7 +59,9 @@ describe.skipIf(!isPocketSphinxInstalled(settings))(
       await stream.finishUtterance(policeSamples.slice(0, 3200));
       for (let offset = 0; offset < contractSamples.length; offset += 4800)
         await stream.continueUtterance(contractSamples.slice(offset, offset + 4800));
-      expect(joinWords(await stream.finishUtterance(new Int16Array()))).toContain('contract');
+      // The decoder has adapted to the voice only after this utterance.
+      await stream.finishUtterance(new Int16Array());
+      expect(joinWords(await stream.finishUtterance(contractSamples))).toBe(CONTRACT_TEXT);
     });
 
     test('a request fails when its process exits', async () => {
