@@ -5,7 +5,7 @@ export interface JobDefinition<Payload extends object = object> {
   /** A payload holds ids only: completed jobs stay in the queue's tables after a purge. */
   payloadSchema: z.ZodType<Payload>;
   retryLimit: number;
-  /** An attempt is aborted after this time. A killed worker's job is retried after it. */
+  /** An attempt is aborted after this time. */
   timeoutSec: number;
   /** A cron expression in UTC. A scheduled job has an empty payload. */
   schedule?: string;

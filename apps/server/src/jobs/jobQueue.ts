@@ -8,7 +8,7 @@ import type { Logger } from '../logger';
 import type { JobDefinition } from './jobDefinition';
 import { JOB_DEFINITIONS } from './jobDefinitions';
 
-/** How often the jobs of killed workers are checked against their timeout. */
+/** How often active jobs are checked against their timeout. */
 const MAINTENANCE_INTERVAL_SEC = 10;
 
 export interface JobOptions {

@@ -3,8 +3,10 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import type PgBoss from 'pg-boss';
 
+import type { Database } from '../db/database';
 import type { NotificationListener } from '../db/notifications';
 import type { Logger } from '../logger';
+import { failAbandonedJobs, HEARTBEAT_INTERVAL_MS, runWithHeartbeat } from './heartbeats';
 import type { JobHandler } from './jobDefinition';
 import { getDeadLetterQueueName, getJobTopic, type JobQueue } from './jobQueue';
 
@@ -12,6 +14,7 @@ import { getDeadLetterQueueName, getJobTopic, type JobQueue } from './jobQueue';
 const POLL_INTERVAL_MS = 2000;
 
 interface JobRunnerDependencies {
+  database: Database;
   jobQueue: JobQueue;
   logger: Logger;
   notifications: NotificationListener;
@@ -29,9 +32,10 @@ type ProcessPayload = (payload: unknown, signal: AbortSignal) => Promise<void>;
  * `fail()`: a database outage would end the process with an unhandled rejection.
  */
 export function startJobRunner(
-  { jobQueue: { consumer }, logger, notifications }: JobRunnerDependencies,
+  { database, jobQueue, logger, notifications }: JobRunnerDependencies,
   handlers: JobHandler[]
 ): JobRunner {
+  const { consumer } = jobQueue;
   const shutdown = new AbortController();
   setMaxListeners(0, shutdown.signal);
 
@@ -63,7 +67,7 @@ export function startJobRunner(
     while (!shutdown.signal.aborted) {
       try {
         const job = await notifications.waitForValue(getJobTopic(queueName), fetchJob, waitOptions);
-        if (job) await runAttempt(job, processPayload);
+        if (job) await runWithHeartbeat(database, job, () => runAttempt(job, processPayload));
       } catch (error) {
         logger.warn({ error, queueName }, 'Job queue is unavailable');
         await delay(POLL_INTERVAL_MS);
@@ -87,8 +91,15 @@ export function startJobRunner(
     ];
   });
 
+  const sweepTimer = setInterval(() => {
+    failAbandonedJobs(database, jobQueue).catch((error: unknown) =>
+      logger.warn({ error }, 'Job queue is unavailable')
+    );
+  }, HEARTBEAT_INTERVAL_MS);
+
   return {
     async stop() {
+      clearInterval(sweepTimer);
       shutdown.abort();
       await Promise.all(loops);
     },
