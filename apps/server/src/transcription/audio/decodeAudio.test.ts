@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { MEDIA_DEFECTS } from '../../../../../tests/support/mediaDefects';
 import { createFilteredFile, createSpeechFile } from '../../../../../tests/support/mediaFixtures';
 import { probeMedia } from '../../adapters/ffmpeg/probeMedia';
-import { runInTemporaryDirectory } from '../temporaryDirectory';
+import { runInTemporaryDirectory } from '../../adapters/temporaryDirectory';
 import { decodeAudio, writePlaybackCopy } from './decodeAudio';
 import { writeChunks } from './writeChunks';
 
