@@ -1,7 +1,7 @@
 import { createRepeatingStream } from '../../../apps/server/src/adapters/speech/recognitionStream';
 import {
   type RecognizedWord,
-  SAMPLE_RATE_HZ,
+  SAMPLES_PER_MS,
   type SpeechRecognizer,
 } from '../../../apps/server/src/adapters/speech/speechRecognizer';
 
@@ -9,7 +9,7 @@ const CANNED_WORDS = 'The contract was signed on the third of March.'.split(' ')
 const LOW_CONFIDENCE_WORD = 'third';
 
 async function recognizeChunk(samples: Int16Array): Promise<RecognizedWord[]> {
-  const wordDurationMs = Math.floor((samples.length * 1000) / SAMPLE_RATE_HZ / CANNED_WORDS.length);
+  const wordDurationMs = Math.floor(samples.length / SAMPLES_PER_MS / CANNED_WORDS.length);
   return CANNED_WORDS.map((text, index) => ({
     text,
     startMs: index * wordDurationMs,

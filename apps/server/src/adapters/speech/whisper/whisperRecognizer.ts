@@ -3,7 +3,7 @@ import { createRepeatingStream } from '../recognitionStream';
 import {
   type RecognitionOptions,
   type RecognizedWord,
-  SAMPLE_RATE_HZ,
+  SAMPLES_PER_MS,
   type SpeechRecognizer,
 } from '../speechRecognizer';
 import { extractWords } from './extractWords';
@@ -30,7 +30,7 @@ async function recognizeSamples(
   samples: Int16Array,
   options: RecognitionOptions
 ): Promise<RecognizedWord[]> {
-  const durationMs = Math.floor((samples.length * 1000) / SAMPLE_RATE_HZ);
+  const durationMs = Math.floor(samples.length / SAMPLES_PER_MS);
   return extractWords(await requestTranscription(server, samples, options), durationMs);
 }
 
