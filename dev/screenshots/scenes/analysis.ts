@@ -31,6 +31,9 @@ export async function captureAnalyses({
   await locateLabel(page, 'Pause').waitFor();
   await saveScreenshot('citation');
   await locateLabel(page, 'Back').click();
+  await locateLabel(page, 'Back').click();
+  await locateLabel(page, 'Your question').fill('How big is the workforce?');
+  await captureResult('closest-passages');
   for (const mode of ['Contradictions', 'Summary']) {
     await locateLabel(page, 'Back').click();
     await locateLabel(page, mode).click();
